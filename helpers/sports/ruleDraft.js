@@ -1,0 +1,92 @@
+import { sportOf } from './catalog.js';
+import { fieldsOf, shownFieldsOf } from './ruleFields.js';
+import { readWholeNumber } from './wholeNumber.js';
+
+/** A draft is the Setup form: typed text for each number, a boolean for each switch. */
+export function draftOf(sportId, changes) {
+	const rules = { ...sportOf(sportId).preset, ...changes };
+	const values = { ...rules, useQuarters: rules.quarters };
+	return Object.fromEntries(
+		fieldsOf(sportId).map(({ key, isSwitch }) => [
+			key,
+			isSwitch ? Boolean(values[key]) : String(values[key] ?? ''),
+		]),
+	);
+}
+
+function findConflicts(rules, isUnread) {
+	const { pointsPerSet, requiredLead, pointCap, decidingSetPoints, decidingSetCap } = rules;
+	const conflicts = {};
+	if (isUnread('pointsPerSet')) return conflicts;
+	if (requiredLead > pointsPerSet) {
+		conflicts.requiredLead = `Required lead can't be more than points per set (${pointsPerSet}).`;
+	}
+	if (pointCap !== null && pointCap <= pointsPerSet) {
+		conflicts.pointCap = `Point cap must be more than points per set (${pointsPerSet}), or empty.`;
+	}
+	if (decidingSetPoints === null) return conflicts;
+	if (decidingSetPoints < requiredLead && !conflicts.requiredLead) {
+		conflicts.decidingSetPoints = `Deciding set points can't be under the required lead (${requiredLead}).`;
+	}
+	const cap = decidingSetCap ?? pointCap;
+	if (cap !== null && cap <= decidingSetPoints && !conflicts.pointCap) {
+		const whenEmpty = decidingSetCap ? '' : ` Left empty, it is the point cap (${pointCap}).`;
+		conflicts.decidingSetCap = `Deciding set cap must be more than deciding set points (${decidingSetPoints}).${whenEmpty}`;
+	}
+	return conflicts;
+}
+
+/** Turns a draft into `{ rules, errors }`; rules is null while any field has an error. */
+export function readDraft(sportId, draft) {
+	const shown = shownFieldsOf(sportId, draft);
+	const values = {};
+	const unread = {};
+	for (const field of fieldsOf(sportId)) {
+		const { key, label, min, max, caps } = field;
+		// A hidden field is off for this match, and keeps its place in the draft.
+		const isShown = shown.includes(field);
+		if (field.isSwitch) {
+			values[key] = isShown && draft[key];
+			continue;
+		}
+		values[key] = isShown ? readWholeNumber(draft[key], min, max) : null;
+		if (isShown && values[key] === null && !(caps && draft[key].trim() === '')) {
+			unread[key] =
+				`${label} must be a whole number from ${min} to ${max}${caps ? ', or empty' : ''}.`;
+		}
+	}
+	const { useQuarters, tiebreakAt, ...edited } = values;
+	const rules = { ...sportOf(sportId).preset, ...edited };
+	rules.tiebreakAt = tiebreakAt ? rules.pointsPerSet : null;
+	const errors = { ...findConflicts(rules, (key) => key in unread), ...unread };
+	return { rules: Object.keys(errors).length ? null : rules, errors };
+}
+
+export const sameRules = (one, other) =>
+	Boolean(one && other) &&
+	Object.keys(one).every((key) => JSON.stringify(one[key]) === JSON.stringify(other[key]));
+
+/** Whether Setup could have produced these rules. */
+export const areValidRules = (sportId, rules) =>
+	sameRules(readDraft(sportId, draftOf(sportId, rules)).rules, rules);
+
+/** Tidies a number once the user is done with it; a shorter set shortens the deciding set. */
+export function settleField(draft, { key, min, max }) {
+	const value = readWholeNumber(draft[key], min, max);
+	if (value === null) return draft;
+	const settled = { ...draft, [key]: String(value) };
+	if (key === 'pointsPerSet' && readWholeNumber(draft.decidingSetPoints ?? '', value + 1, 99)) {
+		settled.decidingSetPoints = String(value);
+	}
+	return settled;
+}
+
+/** One press of − or +. A cap steps between empty and the first value above its target. */
+export function stepField(draft, field, step) {
+	const { key, min, max, caps } = field;
+	const lowest = caps ? (readWholeNumber(draft[caps], 1, 99) ?? 1) + 1 : min;
+	const current = readWholeNumber(draft[key], 0, Infinity);
+	const wanted = current === null ? lowest - 1 + step : current + step;
+	if (caps && step < 0 && wanted < lowest) return { ...draft, [key]: '' };
+	return settleField({ ...draft, [key]: String(Math.min(max, Math.max(lowest, wanted))) }, field);
+}
