@@ -1,0 +1,14 @@
+// The browser's, SQLite's and iOS's words for it.
+const OUT_OF_SPACE = /quota|disk is full|SQLITE_FULL|no space|enough space|out of space/i;
+
+export const causeOf = (error) =>
+	OUT_OF_SPACE.test(`${error.name} ${error.message}`)
+		? 'Storage is full. Delete some old matches, or free up space on the device.'
+		: error.message;
+
+/** Queues a task behind all earlier storage work. A failure is shown under `title`, and gives false. */
+export const createAttempt = (enqueue, notify) => (title, task) =>
+	enqueue(task).catch((error) => {
+		notify({ title, detail: causeOf(error), isError: true });
+		return false;
+	});
