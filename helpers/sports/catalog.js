@@ -29,10 +29,10 @@ const tennisSets = () => ({
 const runningTotal = (more) => ({ counting: 'runningTotal', preset: { ...BASE_RULES, ...more } });
 
 const VOLLEYBALL_FORMATS = [
-	{ label: 'Best of 5', rules: {} },
-	{ label: 'Best of 3', rules: { setsToWin: 2 } },
-	{ label: 'Capped', rules: { setsToWin: 2, pointCap: 27, decidingSetCap: 17 } },
-	{ label: 'One set', rules: { setsToWin: 1 } },
+	{ id: 'bestOf5', label: 'Best of 5', rules: {} },
+	{ id: 'bestOf3', label: 'Best of 3', rules: { setsToWin: 2 } },
+	{ id: 'capped', label: 'Capped', rules: { setsToWin: 2, pointCap: 27, decidingSetCap: 17 } },
+	{ id: 'oneSet', label: 'One set', rules: { setsToWin: 1 } },
 ];
 
 /** Every sport, in Home's order. Ids are stored with matches, so they never change. */

@@ -1,0 +1,43 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useColorScheme } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { useStore } from 'zustand';
+import ConsentSheet from './components/Settings/ConsentSheet';
+import Covered from './components/Shared/Covered';
+import ErrorBoundary from './components/Shared/ErrorBoundary';
+import { useOpenDialogs } from './context/openDialogs';
+import { SessionContext } from './context/SessionContext';
+import { useOnForeground } from './hooks/useOnForeground';
+import Routes from './pages/Routes';
+import { libraryThemesOf } from './theme/libraryThemes';
+import { PaletteContext, paletteFor } from './theme/palette';
+
+function BehindDialogs({ children }) {
+	return <Covered isCovered={useOpenDialogs((count) => count > 0)}>{children}</Covered>;
+}
+
+export default function AppFrame({ session }) {
+	const appearance = useStore(session.settings, (state) => state.value.appearance);
+	const palette = paletteFor(appearance, useColorScheme());
+	const themes = libraryThemesOf(palette);
+	useOnForeground(session.catchUp);
+
+	return (
+		<SessionContext value={session}>
+			<PaletteContext value={palette}>
+				<PaperProvider theme={themes.paper}>
+					<StatusBar style={palette.isDark ? 'light' : 'dark'} />
+					<ErrorBoundary>
+						<BehindDialogs>
+							<NavigationContainer theme={themes.navigation} documentTitle={{ enabled: false }}>
+								<Routes />
+							</NavigationContainer>
+						</BehindDialogs>
+						<ConsentSheet />
+					</ErrorBoundary>
+				</PaperProvider>
+			</PaletteContext>
+		</SessionContext>
+	);
+}

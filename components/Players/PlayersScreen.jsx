@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { FlatList } from 'react-native';
+import { SIDE_COLORS } from '../../helpers/sides/sideColors';
+import { usePlusGate } from '../../hooks/usePlusGate';
+import { useRecord } from '../../hooks/useSession';
+import AppButton from '../Shared/AppButton';
+import AppText from '../Shared/AppText';
+import Page, { pageStyles } from '../Shared/Page';
+import PlayerRow from '../Shared/PlayerRow';
+import PlayerDialog from './PlayerDialog';
+
+const NEW_PLAYER = { name: '', color: SIDE_COLORS[0].hex, kind: 'team' };
+
+export default function PlayersScreen() {
+	const { isPlus, gate } = usePlusGate();
+	const [players] = useRecord('players');
+	const [edited, setEdited] = useState(null);
+
+	return (
+		<Page
+			title="Players and Teams"
+			scrolls={false}
+			footer={
+				<AppButton
+					kind="main"
+					label="Add"
+					testID="add-player"
+					isLocked={!isPlus}
+					onPress={gate(() => setEdited(NEW_PLAYER))}
+				/>
+			}
+		>
+			<FlatList
+				data={players}
+				extraData={isPlus}
+				renderItem={({ item }) => (
+					<PlayerRow player={item} onPress={isPlus && (() => setEdited(item))} />
+				)}
+				contentContainerStyle={pageStyles.content}
+				ListHeaderComponent={
+					isPlus ? null : (
+						<AppText kind="soft">
+							Without Plus, these can be viewed but not picked or changed.
+						</AppText>
+					)
+				}
+				ListEmptyComponent={<AppText kind="soft">No saved players yet</AppText>}
+			/>
+			{edited && isPlus && <PlayerDialog player={edited} onClose={() => setEdited(null)} />}
+		</Page>
+	);
+}

@@ -1,0 +1,87 @@
+import { hasRallySets } from '../../helpers/sports/catalog';
+import { useMatch, useRecord } from '../../hooks/useSession';
+import { RADIUS } from '../../theme/metrics';
+import { themedStyles, usePalette } from '../../theme/palette';
+import Icon from '../Shared/Icon';
+import Touchable from '../Shared/Touchable';
+import BoardText from './BoardText';
+import UndoRow from './UndoRow';
+
+function Tool({ icon, word, isSuggested, ...props }) {
+	const styles = useStyles();
+	const palette = usePalette();
+	return (
+		<Touchable style={[styles.tool, isSuggested && styles.suggested]} {...props}>
+			<Icon name={icon} size={22} color={palette.text} />
+			<BoardText style={[styles.word, isSuggested && styles.suggestedWord]}>{word}</BoardText>
+		</Touchable>
+	);
+}
+
+export default function Toolbar({ layout, onOpen }) {
+	const [, updateSettings] = useRecord('settings');
+	const swap = useMatch((state) => state.swap);
+	const changeEnds = useMatch((state) => state.board.changeEnds);
+	const canFix = useMatch((state) => hasRallySets(state.live.sport));
+	const [appearance, look] = usePalette().isDark ? ['day', 'Day'] : ['night', 'Night'];
+
+	return (
+		<UndoRow
+			layout={layout}
+			undoTestID="undo"
+			left={
+				<>
+					<Tool
+						icon="swap-horizontal"
+						word="Swap"
+						label="Swap the halves"
+						testID="swap"
+						isSuggested={changeEnds}
+						onPress={swap}
+					/>
+					{canFix && (
+						<Tool
+							icon="pencil-outline"
+							word="Fix"
+							label="Fix the score"
+							testID="fix"
+							onPress={() => onOpen('fix')}
+						/>
+					)}
+				</>
+			}
+			right={
+				<>
+					<Tool
+						icon="theme-light-dark"
+						word={look}
+						label={`Switch to ${look}`}
+						testID="day-night"
+						onPress={() => updateSettings((settings) => ({ ...settings, appearance }))}
+					/>
+					<Tool
+						icon="flag-checkered"
+						word="End"
+						label="End the match"
+						testID="end"
+						onPress={() => onOpen('end')}
+					/>
+				</>
+			}
+		/>
+	);
+}
+
+const useStyles = themedStyles((palette) => ({
+	tool: {
+		flex: 1,
+		alignItems: 'center',
+		gap: 2,
+		borderRadius: RADIUS,
+		borderWidth: 1,
+		borderColor: 'transparent',
+	},
+	suggested: { borderColor: palette.accent, backgroundColor: palette.accentWash },
+	word: { color: palette.softText, fontSize: 12 },
+	suggestedWord: { color: palette.accent, fontWeight: '700' },
+}));

@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { sideColorOf } from '../../helpers/sides/sideColors';
+import { usePlusGate } from '../../hooks/usePlusGate';
+import { cardOf } from '../../theme/metrics';
+import { themedStyles, usePalette } from '../../theme/palette';
+import ColorChoices from '../Shared/ColorChoices';
+import ColorDot from '../Shared/ColorDot';
+import ErrorText from '../Shared/ErrorText';
+import IconButton from '../Shared/IconButton';
+import TextField from '../Shared/TextField';
+import Touchable from '../Shared/Touchable';
+import PickPlayerDialog from './PickPlayerDialog';
+
+export default function SideField({ side, value, error, onChange }) {
+	const styles = useStyles();
+	const palette = usePalette();
+	const { isPlus, gate } = usePlusGate();
+	const [open, setOpen] = useState(null);
+
+	function choose(changes) {
+		onChange(changes);
+		setOpen(null);
+	}
+
+	return (
+		<View style={styles.field}>
+			<View style={[styles.row, error && styles.invalid]}>
+				<Touchable
+					label={`Colour of side ${side}: ${sideColorOf(value.color).label}`}
+					aria-expanded={open === 'colors'}
+					testID={`color-${side}`}
+					onPress={() => setOpen(open === 'colors' ? null : 'colors')}
+					style={styles.color}
+				>
+					<ColorDot color={value.color} />
+				</Touchable>
+				<TextField
+					label={`Name of side ${side}`}
+					testID={`name-input-${side}`}
+					placeholder={`Name of side ${side}`}
+					value={value.name}
+					onChangeText={(name) => onChange({ name, playerId: null })}
+					style={styles.name}
+				/>
+				<IconButton
+					icon="account-multiple-outline"
+					label={`Pick a saved player or team for side ${side}`}
+					testID={`pick-${side}`}
+					color={palette.softText}
+					isLocked={!isPlus}
+					onPress={gate(() => setOpen('players'))}
+				/>
+			</View>
+			<ErrorText testID={`name-error-${side}`} message={error} />
+			{open === 'colors' && (
+				<ColorChoices chosen={value.color} onChoose={(color) => choose({ color })} />
+			)}
+			{open === 'players' && (
+				<PickPlayerDialog
+					onPick={({ id, name, color }) => choose({ playerId: id, name, color })}
+					onCancel={() => setOpen(null)}
+				/>
+			)}
+		</View>
+	);
+}
+
+const useStyles = themedStyles((palette) => ({
+	field: { gap: 4 },
+	row: { ...cardOf(palette), flexDirection: 'row', paddingRight: 4 },
+	invalid: { borderColor: palette.danger },
+	color: { alignItems: 'center' },
+	name: { flex: 1, minWidth: 0, borderWidth: 0, paddingHorizontal: 4 },
+}));

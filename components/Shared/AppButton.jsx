@@ -1,0 +1,33 @@
+import { Button } from 'react-native-paper';
+import { BOARD_TEXT_SCALE, RADIUS, TARGET } from '../../theme/metrics';
+import { themedStyles, usePalette } from '../../theme/palette';
+
+const MODES = { main: 'contained', plain: 'outlined', danger: 'outlined', link: 'text' };
+
+export default function AppButton({ kind = 'plain', label, isLocked, icon, style, ...props }) {
+	const styles = useStyles();
+	const palette = usePalette();
+	return (
+		<Button
+			mode={MODES[kind]}
+			textColor={{ plain: palette.text, danger: palette.danger }[kind]}
+			icon={isLocked ? 'lock-outline' : icon}
+			accessibilityLabel={isLocked ? `${label}, needs Plus` : label}
+			// Paper keeps a label on one line, so it cannot grow as far as other text.
+			maxFontSizeMultiplier={BOARD_TEXT_SCALE}
+			style={[styles.button, MODES[kind] === 'outlined' && styles.outlined, style]}
+			contentStyle={styles.content}
+			labelStyle={styles.label}
+			{...props}
+		>
+			{label}
+		</Button>
+	);
+}
+
+const useStyles = themedStyles((palette) => ({
+	button: { borderRadius: RADIUS },
+	outlined: { backgroundColor: palette.card },
+	content: { minHeight: TARGET },
+	label: { fontSize: 16, lineHeight: 24, fontWeight: '700', letterSpacing: 0 },
+}));

@@ -1,0 +1,96 @@
+import { useLayoutEffect, useState } from 'react';
+import {
+	KeyboardAvoidingView,
+	ScrollView,
+	StyleSheet,
+	useWindowDimensions,
+	View,
+} from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOpenDialogs } from '../../context/openDialogs';
+import { PAGE_PADDING, SHEET_RADIUS } from '../../theme/metrics';
+import { themedStyles } from '../../theme/palette';
+import AppButton from './AppButton';
+import AppText from './AppText';
+
+const MARGIN = 12;
+
+/**
+ * Open while it is mounted. `confirm` and `cancel` are button props. A tap outside does nothing,
+ * since it would drop typed text, and a long press that opens a dialog ends in such a tap.
+ */
+export default function AppDialog({ title, text, confirm, cancel, onCancel, children }) {
+	const styles = useStyles();
+	const window = useWindowDimensions();
+	const insets = useSafeAreaInsets();
+	const [room, setRoom] = useState(window.height);
+
+	useLayoutEffect(() => {
+		useOpenDialogs.setState((count) => count + 1, true);
+		return () => useOpenDialogs.setState((count) => count - 1, true);
+	}, []);
+
+	const width = Math.min(420, window.width - 2 * MARGIN);
+	const maxHeight = room - insets.top - insets.bottom - 2 * MARGIN;
+	return (
+		<Portal>
+			<KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+				<View style={styles.room} onLayout={(event) => setRoom(event.nativeEvent.layout.height)}>
+					<Dialog
+						visible
+						dismissable={false}
+						dismissableBackButton
+						onDismiss={onCancel}
+						style={[styles.dialog, { width }]}
+					>
+						<View role="dialog" aria-label={title} style={[styles.frame, { maxHeight }]}>
+							<ScrollView
+								keyboardShouldPersistTaps="handled"
+								contentContainerStyle={styles.content}
+							>
+								<AppText kind="title">{title}</AppText>
+								{text && <AppText>{text}</AppText>}
+								{children}
+							</ScrollView>
+							<View style={styles.actions}>
+								<AppButton
+									label="Cancel"
+									testID="cancel"
+									onPress={onCancel}
+									style={styles.action}
+									{...cancel}
+								/>
+								{confirm && (
+									<AppButton kind="main" testID="confirm" style={styles.action} {...confirm} />
+								)}
+							</View>
+						</View>
+					</Dialog>
+				</View>
+			</KeyboardAvoidingView>
+		</Portal>
+	);
+}
+
+const useStyles = themedStyles((palette) => ({
+	room: { flex: 1 },
+	dialog: {
+		alignSelf: 'center',
+		marginHorizontal: 0,
+		marginVertical: 0,
+		borderRadius: SHEET_RADIUS,
+		backgroundColor: palette.card,
+	},
+	// Paper gives a dialog's first child a top margin.
+	frame: { marginTop: 0 },
+	content: { padding: PAGE_PADDING, paddingBottom: 4, gap: 12 },
+	actions: {
+		flexDirection: 'row',
+		flexWrap: 'wrap',
+		gap: 8,
+		padding: PAGE_PADDING,
+		paddingTop: 12,
+	},
+	action: { flexGrow: 1 },
+}));

@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { SIDE_COLORS } from '../../helpers/sides/sideColors';
+import ColorDot from './ColorDot';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+export default function ColorChoices({ chosen, onChoose }) {
+	return (
+		<View role="radiogroup" aria-label="Colour" style={styles.grid}>
+			{SIDE_COLORS.map(({ label, hex, ink }) => (
+				<Touchable
+					key={hex}
+					role="radio"
+					label={label}
+					aria-checked={hex === chosen}
+					testID={`color-${label}`}
+					onPress={() => onChoose(hex)}
+					style={styles.cell}
+				>
+					<ColorDot color={hex} size={38}>
+						{hex === chosen && <Icon name="check" color={ink} />}
+					</ColorDot>
+				</Touchable>
+			))}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	grid: { flexDirection: 'row', flexWrap: 'wrap' },
+	cell: { width: '20%', alignItems: 'center' },
+});

@@ -1,0 +1,20 @@
+import { StyleSheet } from 'react-native';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+export default function IconButton({ icon, label, color, isLocked, style, ...props }) {
+	return (
+		<Touchable
+			label={isLocked ? `${label}, needs Plus` : label}
+			style={[styles.button, style]}
+			{...props}
+		>
+			{isLocked && <Icon name="lock-outline" size={14} color={color} />}
+			<Icon name={icon} color={color} />
+		</Touchable>
+	);
+}
+
+const styles = StyleSheet.create({
+	button: { flexDirection: 'row', alignItems: 'center' },
+});

@@ -1,0 +1,64 @@
+import dayjs from 'dayjs';
+import { useRef } from 'react';
+import { View } from 'react-native';
+import { causeOf } from '../../context/createAttempt';
+import { notify } from '../../helpers/device/notify';
+import { sharePicture, shareWords } from '../../helpers/device/share';
+import { shareText } from '../../helpers/results/resultWords';
+import { useBusy } from '../../hooks/useBusy';
+import { useSession } from '../../hooks/useSession';
+import { themedStyles } from '../../theme/palette';
+import AppButton from './AppButton';
+import AppDialog from './AppDialog';
+import ResultCard from './ResultCard';
+
+export default function ShareDialog({ summary, onClose }) {
+	const styles = useStyles();
+	const { stats } = useSession().services;
+	const picture = useRef(null);
+	const [isBusy, run] = useBusy();
+	const fileName = `${summary.sport}-${dayjs(summary.startedAt).format('YYYY-MM-DD')}.png`;
+
+	const share = (send) =>
+		run(async () => {
+			try {
+				await send();
+				stats.record('result_shared');
+				onClose();
+			} catch (error) {
+				notify({ title: 'The result could not be shared', detail: causeOf(error), isError: true });
+			}
+		});
+
+	return (
+		<AppDialog title="Share the result" onCancel={onClose}>
+			<View ref={picture} collapsable={false} style={styles.picture}>
+				<ResultCard summary={summary} />
+			</View>
+			<View style={styles.ways}>
+				<AppButton
+					kind="main"
+					label="Picture"
+					testID="share-picture"
+					disabled={isBusy}
+					style={styles.way}
+					onPress={() => share(() => sharePicture(picture.current, fileName))}
+				/>
+				<AppButton
+					kind="main"
+					label="Text"
+					testID="share-text"
+					disabled={isBusy}
+					style={styles.way}
+					onPress={() => share(() => shareWords(shareText(summary)))}
+				/>
+			</View>
+		</AppDialog>
+	);
+}
+
+const useStyles = themedStyles((palette) => ({
+	picture: { padding: 10, backgroundColor: palette.page },
+	ways: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+	way: { flexGrow: 1 },
+}));

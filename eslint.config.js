@@ -1,0 +1,46 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const prettier = require('eslint-config-prettier');
+const globals = require('globals');
+
+const FEATURES = ['Home', 'Setup', 'Scoreboard', 'History', 'Players', 'Plus', 'Settings'];
+const PURE = ['board', 'plus', 'results', 'scoring', 'sides', 'sports'];
+const TESTS = ['**/__tests__/**', 'testing/**'];
+
+// From the bottom up: a layer may import only from those before it.
+const LAYERS = ['helpers', 'context', 'hooks', 'components', 'pages'];
+
+const zones = [
+	...LAYERS.slice(0, -1).map((layer, index) => ({ target: layer, from: LAYERS.slice(index + 1) })),
+	...[...FEATURES, 'Shared'].map((feature) => ({
+		target: `components/${feature}`,
+		from: FEATURES.filter((other) => other !== feature).map((other) => `components/${other}`),
+	})),
+	{
+		target: PURE.map((folder) => `helpers/${folder}`),
+		from: ['helpers/storage', 'helpers/services', 'helpers/device'],
+	},
+];
+
+const forbid = (...group) => ({ 'no-restricted-imports': ['error', { patterns: [{ group }] }] });
+
+module.exports = defineConfig([
+	{ ignores: ['dist/', '.cache/', '.expo/', 'coverage/', 'test-results/', '**/node_modules/'] },
+	expo,
+	prettier,
+	{ rules: { 'import/named': 'error', 'no-unused-vars': ['error', { ignoreRestSiblings: true }] } },
+	{ ignores: TESTS, rules: { 'import/no-restricted-paths': ['error', { zones }] } },
+	{
+		ignores: [...TESTS, 'helpers/storage/**', 'scripts/bench/**'],
+		rules: forbid('@react-native-async-storage/*'),
+	},
+	{
+		files: PURE.map((folder) => `helpers/${folder}/*.js`),
+		rules: forbid('react', 'react-*', 'expo*', '@react-*/*', 'zustand'),
+	},
+	{ files: TESTS, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
+	{
+		files: ['scripts/**', 'e2e/**', 'plugins/**', '*.config.js'],
+		languageOptions: { globals: globals.node },
+	},
+]);

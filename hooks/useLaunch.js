@@ -1,0 +1,36 @@
+import { useEffect, useState } from 'react';
+import { openSession } from '../context/openSession';
+import { claimTab } from '../helpers/device/claimTab';
+import { notify } from '../helpers/device/notify';
+
+/** Opens a session, and closes it to writes as soon as another browser tab opens one. */
+export function useLaunch({ backend, createServices }) {
+	const [launches, setLaunches] = useState(0);
+	const [state, setState] = useState({});
+
+	useEffect(() => {
+		let isWriter = true;
+		const release = claimTab(() => {
+			isWriter = false;
+			setState({ isInOtherTab: true });
+		});
+		openSession({ backend, createServices, notify, mayWrite: () => isWriter }).then(
+			(session) => {
+				if (!isWriter) return;
+				setState({ session });
+				session.catchUp();
+			},
+			(error) => isWriter && setState({ error }),
+		);
+		return () => {
+			isWriter = false;
+			release();
+		};
+	}, [backend, createServices, launches]);
+
+	function relaunch() {
+		setState({});
+		setLaunches(launches + 1);
+	}
+	return { ...state, relaunch };
+}

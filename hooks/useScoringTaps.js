@@ -1,0 +1,19 @@
+import { useMemo } from 'react';
+import { useOpenDialogs } from '../context/openDialogs';
+import { vibrateForPoint, vibrateForUndo } from '../helpers/device/vibrate';
+import { useSession } from './useSession';
+
+/** Point and Undo. The vibration follows the write, so feeling it means that the tap is stored. */
+export function useScoringTaps() {
+	const { match, settings } = useSession();
+	return useMemo(() => {
+		async function tap(act, vibrate) {
+			if (useOpenDialogs.getState() > 0) return;
+			if ((await act(match.getState())) && settings.getState().value.vibration) vibrate();
+		}
+		return {
+			addPoint: (side, value) => tap((store) => store.addPoint(side, value), vibrateForPoint),
+			undo: () => tap((store) => store.undo(), vibrateForUndo),
+		};
+	}, [match, settings]);
+}

@@ -1,0 +1,14 @@
+export const day = {
+	isDark: false,
+	page: '#F6F5F2',
+	card: '#FFFFFF',
+	line: '#D9D7D0',
+	text: '#18181B',
+	softText: '#5B5B66',
+	accent: '#A84B08',
+	accentInk: '#FFFFFF',
+	accentWash: '#F7EADF',
+	resume: '#D9F0E0',
+	danger: '#B91C1C',
+	scrim: 'rgba(0, 0, 0, 0.5)',
+};

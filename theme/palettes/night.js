@@ -1,0 +1,14 @@
+export const night = {
+	isDark: true,
+	page: '#141418',
+	card: '#1C1C22',
+	line: '#2E2E38',
+	text: '#F4F4F5',
+	softText: '#A1A1AA',
+	accent: '#F59E0B',
+	accentInk: '#111114',
+	accentWash: '#33260F',
+	resume: '#162E21',
+	danger: '#F87171',
+	scrim: 'rgba(0, 0, 0, 0.6)',
+};
