@@ -1,27 +1,28 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
 import { day } from './palettes/day';
 import { night } from './palettes/night';
 
-function build(palette, paper, navigation) {
+function build(palette, navigation) {
 	return {
+		// Spelled out, because importing one of Paper's own themes bundles the whole library.
 		paper: {
-			...paper,
+			dark: palette.isDark,
 			colors: {
-				...paper.colors,
 				primary: palette.accent,
 				onPrimary: palette.accentInk,
-				surface: palette.card,
 				onSurface: palette.text,
+				surfaceDisabled: palette.line,
+				onSurfaceDisabled: palette.softText,
 				outline: palette.line,
 				backdrop: palette.scrim,
+				elevation: Object.fromEntries([0, 1, 2, 3, 4, 5].map((level) => [`level${level}`, palette.card])),
 			},
 		},
 		navigation: { ...navigation, colors: { ...navigation.colors, background: palette.page } },
 	};
 }
 
-const DAY_THEMES = build(day, MD3LightTheme, DefaultTheme);
-const NIGHT_THEMES = build(night, MD3DarkTheme, DarkTheme);
+const DAY_THEMES = build(day, DefaultTheme);
+const NIGHT_THEMES = build(night, DarkTheme);
 
 export const libraryThemesOf = (palette) => (palette.isDark ? NIGHT_THEMES : DAY_THEMES);

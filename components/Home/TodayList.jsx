@@ -38,9 +38,7 @@ export default function TodayList() {
 			{today.length === 0 && (
 				<AppText kind="soft">No results yet today. Pick a sport to start.</AppText>
 			)}
-			{!isPlus && (
-				<AppText kind="soft">Today’s matches are deleted at midnight. Plus keeps them.</AppText>
-			)}
+			{!isPlus && <AppText kind="soft">Without Plus, today’s matches go at midnight.</AppText>}
 		</>
 	);
 }

@@ -66,7 +66,9 @@ export default function Half({ side, layout, nameSize, nameHeight, onNameHeight,
 		return (
 			<View testID={`half-${side}`} style={[styles.half, { backgroundColor: color }]}>
 				{nameTag}
-				<Points {...part} />
+				<View style={styles.centre}>
+					<Points {...part} />
+				</View>
 				<PointButtons {...part} name={name} values={values} onAdd={addPoint} />
 			</View>
 		);
@@ -98,9 +100,11 @@ export default function Half({ side, layout, nameSize, nameHeight, onNameHeight,
 			) : (
 				<>
 					{sets}
-					<Points {...part} />
-					{serve}
-					{cue}
+					<View style={styles.centre}>
+						<Points {...part} />
+						{serve}
+						{cue}
+					</View>
 				</>
 			)}
 		</TapArea>
@@ -110,6 +114,7 @@ export default function Half({ side, layout, nameSize, nameHeight, onNameHeight,
 const styles = StyleSheet.create({
 	half: { flex: 1, userSelect: 'none', overflow: 'hidden' },
 	pressed: { opacity: 0.85 },
+	centre: { flex: 1, justifyContent: 'center' },
 	across: { flex: 1, flexDirection: 'row', paddingBottom: 6 },
 	margin: { width: '27%', justifyContent: 'center', gap: 4 },
 });

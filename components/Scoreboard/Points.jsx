@@ -3,7 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { useMatch } from '../../hooks/useSession';
 
 // The width of a bold tabular digit in the widest of the system fonts, with a margin.
-const DIGIT_WIDTH = 0.64;
+const DIGIT_WIDTH = 0.68;
 
 function Digits({ side, ink, box }) {
 	const points = useMatch((state) => state.board[side].points);
@@ -29,7 +29,7 @@ export default function Points({ side, paint, layout }) {
 	const [box, setBox] = useState({ width: layout.halfWidth, height: 100 });
 	const measure = ({ nativeEvent }) => nativeEvent.layout.height > 0 && setBox(nativeEvent.layout);
 	return (
-		<View style={styles.box} onLayout={measure}>
+		<View style={[styles.box, !layout.isLow && { maxHeight: layout.halfWidth }]} onLayout={measure}>
 			<Digits side={side} ink={paint.ink} box={box} />
 		</View>
 	);

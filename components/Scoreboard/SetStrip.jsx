@@ -22,8 +22,8 @@ function SetChip({ set, number, swapped }) {
 	);
 }
 
-/** Finished sets, read left to right as the halves are. It keeps its height when it is empty. */
-export default function SetStrip({ layout }) {
+/** Finished sets, read left to right as the halves are.  */
+export default function SetStrip() {
 	const styles = useStyles();
 	const scroller = useRef(null);
 	const sets = useMatch((state) => state.live.score.sets);
@@ -37,7 +37,7 @@ export default function SetStrip({ layout }) {
 			testID="set-strip"
 			showsHorizontalScrollIndicator={false}
 			onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
-			style={layout.isLow ? styles.beside : styles.below}
+			style={styles.strip}
 			contentContainerStyle={styles.row}
 		>
 			{sets.map((set, index) => (
@@ -49,14 +49,10 @@ export default function SetStrip({ layout }) {
 }
 
 const useStyles = themedStyles((palette) => ({
-	below: { flexGrow: 0, flexShrink: 0, height: 30, marginBottom: 4 },
-	beside: { flexGrow: 0, maxWidth: '55%' },
+	strip: { flexGrow: 0, minWidth: 1, height: '100%' },
 	row: {
-		flexGrow: 1,
 		alignItems: 'center',
-		justifyContent: 'center',
 		gap: 5,
-		paddingHorizontal: 6,
 	},
 	chip: {
 		...cardOf(palette),

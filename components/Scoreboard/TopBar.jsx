@@ -12,42 +12,59 @@ export default function TopBar({ layout }) {
 	const stage = useMatch((state) => state.board.stage);
 	const terms = useMatch((state) => state.board.terms);
 	const changeEnds = useMatch((state) => state.board.changeEnds);
-	const strip = useMatch((state) => hasSets(state.live.sport)) && <SetStrip layout={layout} />;
+	const sets = useMatch((state) => hasSets(state.live.sport)) && (
+		<View style={[styles.sets, layout.isLow ? styles.beside : styles.below]}>
+			<SetStrip />
+			{changeEnds && (
+				<BoardText testID="change-ends" style={styles.changeEnds}>
+					Change ends
+				</BoardText>
+			)}
+		</View>
+	);
 
 	return (
 		<>
 			<View style={styles.bar}>
 				<BackButton />
-				<BoardText role="heading" testID="rule-line" style={styles.ruleLine}>
+				<BoardText
+					role="heading"
+					testID="rule-line"
+					style={[styles.ruleLine, layout.isRoomy && styles.roomy]}
+				>
 					<BoardText style={styles.stage}>{stage}</BoardText>
 					{terms && ` · ${terms}`}
 				</BoardText>
-				{changeEnds && (
-					<BoardText testID="change-ends" style={styles.changeEnds}>
-						Change ends
-					</BoardText>
-				)}
-				{layout.isLow && strip}
+				{layout.isLow && sets}
 			</View>
-			{!layout.isLow && strip}
+			{!layout.isLow && sets}
 		</>
 	);
 }
 
 const useStyles = themedStyles((palette) => ({
 	bar: { flexDirection: 'row', alignItems: 'center', paddingLeft: 4, paddingRight: 8, gap: 4 },
-	ruleLine: { flex: 1, color: palette.softText, fontSize: 15 },
+	ruleLine: { flex: 1, color: palette.softText, fontSize: 14 },
+	roomy: { fontSize: 16 },
+	stage: { color: palette.accent, fontWeight: '700' },
+	sets: {
+		height: 32,
+		flexDirection: 'row',
+		alignItems: 'center',
+		justifyContent: 'center',
+		gap: 5,
+	},
+	below: { marginBottom: 4, paddingHorizontal: 6 },
+	beside: { maxWidth: '52%' },
 	changeEnds: {
-		maxWidth: 78,
-		paddingHorizontal: 6,
+		flexShrink: 0,
+		paddingHorizontal: 8,
 		paddingVertical: 3,
 		borderRadius: RADIUS,
 		overflow: 'hidden',
 		backgroundColor: palette.accent,
 		color: palette.accentInk,
-		fontSize: 14,
+		fontSize: 15,
 		fontWeight: '700',
-		textAlign: 'center',
 	},
-	stage: { color: palette.accent, fontSize: 16, fontWeight: '700' },
 }));

@@ -14,21 +14,21 @@ const LETTER_WIDTH = 6.4;
 
 function captionsOf(live, layout) {
 	const target = undoTargetOf(live);
-	if (!target) return { spoken: 'Undo', shown: 'Nothing yet' };
+	if (!target) return { spoken: 'Undo', words: 'Nothing yet' };
 	const { side, words } = target;
-	if (!side) return { spoken: `Undo ${words}`, shown: words };
+	if (!side) return { spoken: `Undo ${words}`, words };
 	const { name } = sideOf(live, side);
 	const letters =
 		Math.floor((layout.undoWidth - 6) / (LETTER_WIDTH * layout.textScale)) - words.length - 1;
 	const short = shortName(name, sideOf(live, rivalOf(side)).name, Math.max(letters, 4));
-	return { spoken: `Undo ${name} ${words}`, shown: `${short} ${words}` };
+	return { spoken: `Undo ${name} ${words}`, name: short, words: ` ${words}` };
 }
 
 function UndoButton({ layout, testID, children }) {
 	const styles = useStyles();
 	const live = useMatch((state) => state.live);
 	const { undo } = useScoringTaps();
-	const { spoken, shown } = captionsOf(live, layout);
+	const { spoken, name, words } = captionsOf(live, layout);
 	return (
 		<Touchable
 			label={spoken}
@@ -38,9 +38,14 @@ function UndoButton({ layout, testID, children }) {
 			style={[styles.undo, { width: layout.undoWidth }]}
 		>
 			{children}
-			<BoardText numberOfLines={1} adjustsFontSizeToFit style={styles.caption}>
-				{shown}
-			</BoardText>
+			<View style={styles.captions}>
+				{name && (
+					<BoardText testID="undo-name" numberOfLines={1} style={[styles.caption, styles.name]}>
+						{name}
+					</BoardText>
+				)}
+				<BoardText style={styles.caption}>{words}</BoardText>
+			</View>
 		</Touchable>
 	);
 }
@@ -69,5 +74,7 @@ const useStyles = themedStyles((palette) => ({
 	undo: { borderRadius: RADIUS, backgroundColor: palette.accent },
 	title: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 4 },
 	word: { color: palette.accentInk, fontSize: 18, fontWeight: '700' },
-	caption: { color: palette.accentInk, fontSize: 12, fontWeight: '500', textAlign: 'center' },
+	captions: { flexDirection: 'row', justifyContent: 'center', paddingHorizontal: 3 },
+	caption: { color: palette.accentInk, fontSize: 12, fontWeight: '500' },
+	name: { flexShrink: 1 },
 }));

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
-import { cardOf } from '../../theme/metrics';
+import { useWindowDimensions, View } from 'react-native';
+import { cardOf, PAGE_TEXT_SCALE } from '../../theme/metrics';
 import { themedStyles, usePalette } from '../../theme/palette';
 import AppText from '../Shared/AppText';
 import ErrorText from '../Shared/ErrorText';
@@ -9,6 +9,7 @@ import TextField from '../Shared/TextField';
 export default function NumberRule({ field, form }) {
 	const styles = useStyles();
 	const palette = usePalette();
+	const { fontScale } = useWindowDimensions();
 	const error = form.errors[field.key];
 	const stepper = (icon, verb, by) => (
 		<IconButton
@@ -24,7 +25,9 @@ export default function NumberRule({ field, form }) {
 	return (
 		<View style={styles.rule}>
 			<View style={styles.row}>
-				<AppText style={styles.label}>{field.label}</AppText>
+				<AppText style={[styles.label, { minWidth: 100 * Math.min(fontScale, PAGE_TEXT_SCALE) }]}>
+					{field.label}
+				</AppText>
 				<View style={styles.controls}>
 					{stepper('minus', 'Decrease', -1)}
 					<TextField
@@ -55,8 +58,7 @@ const useStyles = themedStyles((palette) => ({
 		justifyContent: 'flex-end',
 		gap: 4,
 	},
-	// Large text takes a line of its own rather than breaking a word.
-	label: { flexGrow: 1, maxWidth: '100%', fontSize: 15 },
+	label: { flex: 1, fontSize: 15 },
 	controls: { flexDirection: 'row', gap: 2 },
 	step: cardOf(palette),
 	value: {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { sideColorOf } from '../../helpers/sides/sideColors';
 import { usePlusGate } from '../../hooks/usePlusGate';
 import { cardOf } from '../../theme/metrics';
@@ -39,6 +39,10 @@ export default function SideField({ side, value, error, onChange }) {
 					label={`Name of side ${side}`}
 					testID={`name-input-${side}`}
 					placeholder={`Name of side ${side}`}
+					// A long name wraps, so that two alike can be told apart. Return still ends the typing.
+					multiline
+					blurOnSubmit
+					submitBehavior="blurAndSubmit"
 					value={value.name}
 					onChangeText={(name) => onChange({ name, playerId: null })}
 					style={styles.name}
@@ -71,5 +75,13 @@ const useStyles = themedStyles((palette) => ({
 	row: { ...cardOf(palette), flexDirection: 'row', paddingRight: 4 },
 	invalid: { borderColor: palette.danger },
 	color: { alignItems: 'center' },
-	name: { flex: 1, minWidth: 0, borderWidth: 0, paddingHorizontal: 4 },
+	name: {
+		flex: 1,
+		minWidth: 0,
+		borderWidth: 0,
+		paddingHorizontal: 4,
+		paddingTop: 14,
+		paddingBottom: 14,
+		...Platform.select({ web: { fieldSizing: 'content' } }),
+	},
 }));

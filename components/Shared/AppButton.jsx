@@ -17,7 +17,7 @@ export default function AppButton({ kind = 'plain', label, isLocked, icon, style
 			maxFontSizeMultiplier={BOARD_TEXT_SCALE}
 			style={[styles.button, MODES[kind] === 'outlined' && styles.outlined, style]}
 			contentStyle={styles.content}
-			labelStyle={styles.label}
+			labelStyle={[styles.label, !isLocked && !icon && styles.bare]}
 			{...props}
 		>
 			{label}
@@ -26,8 +26,9 @@ export default function AppButton({ kind = 'plain', label, isLocked, icon, style
 }
 
 const useStyles = themedStyles((palette) => ({
-	button: { borderRadius: RADIUS },
+	button: { borderRadius: RADIUS, borderWidth: 1 },
 	outlined: { backgroundColor: palette.card },
+	bare: { marginHorizontal: 12 },
 	content: { minHeight: TARGET },
 	label: { fontSize: 16, lineHeight: 24, fontWeight: '700', letterSpacing: 0 },
 }));

@@ -17,10 +17,10 @@ import AppText from './AppText';
 const MARGIN = 12;
 
 /**
- * Open while it is mounted. `confirm` and `cancel` are button props. A tap outside does nothing,
- * since it would drop typed text, and a long press that opens a dialog ends in such a tap.
+ * Open while it is mounted. `confirm`, `other` and `cancel` are button props. A tap outside does
+ * nothing, since it would drop typed text.
  */
-export default function AppDialog({ title, text, confirm, cancel, onCancel, children }) {
+export default function AppDialog({ title, text, confirm, other, cancel, onCancel, children }) {
 	const styles = useStyles();
 	const window = useWindowDimensions();
 	const insets = useSafeAreaInsets();
@@ -61,6 +61,7 @@ export default function AppDialog({ title, text, confirm, cancel, onCancel, chil
 									style={styles.action}
 									{...cancel}
 								/>
+								{other && <AppButton style={styles.action} {...other} />}
 								{confirm && (
 									<AppButton kind="main" testID="confirm" style={styles.action} {...confirm} />
 								)}

@@ -8,7 +8,6 @@ import { shareText } from '../../helpers/results/resultWords';
 import { useBusy } from '../../hooks/useBusy';
 import { useSession } from '../../hooks/useSession';
 import { themedStyles } from '../../theme/palette';
-import AppButton from './AppButton';
 import AppDialog from './AppDialog';
 import ResultCard from './ResultCard';
 
@@ -30,28 +29,23 @@ export default function ShareDialog({ summary, onClose }) {
 			}
 		});
 
+	const way = (label, send) => ({
+		kind: 'main',
+		label,
+		testID: `share-${label.toLowerCase()}`,
+		disabled: isBusy,
+		onPress: () => share(send),
+	});
+
 	return (
-		<AppDialog title="Share the result" onCancel={onClose}>
+		<AppDialog
+			title="Share the result"
+			confirm={way('Picture', () => sharePicture(picture.current, fileName))}
+			other={way('Text', () => shareWords(shareText(summary)))}
+			onCancel={onClose}
+		>
 			<View ref={picture} collapsable={false} style={styles.picture}>
 				<ResultCard summary={summary} />
-			</View>
-			<View style={styles.ways}>
-				<AppButton
-					kind="main"
-					label="Picture"
-					testID="share-picture"
-					disabled={isBusy}
-					style={styles.way}
-					onPress={() => share(() => sharePicture(picture.current, fileName))}
-				/>
-				<AppButton
-					kind="main"
-					label="Text"
-					testID="share-text"
-					disabled={isBusy}
-					style={styles.way}
-					onPress={() => share(() => shareWords(shareText(summary)))}
-				/>
 			</View>
 		</AppDialog>
 	);
@@ -59,6 +53,4 @@ export default function ShareDialog({ summary, onClose }) {
 
 const useStyles = themedStyles((palette) => ({
 	picture: { padding: 10, backgroundColor: palette.page },
-	ways: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-	way: { flexGrow: 1 },
 }));

@@ -27,6 +27,7 @@ export function shortName(name, rival, room) {
 	if (characters.length <= room) return name;
 	const head = characters.slice(0, room - 1).join('');
 	if (!rival.startsWith(head)) return `${head.trim()}…`;
-	const tail = characters.slice(1 - room).join('');
-	return `…${tail.trim()}`;
+	const tail = characters.slice(-room).join('');
+	// Starts at a whole word where there is one.
+	return `…${tail.includes(' ') ? tail.slice(tail.indexOf(' ') + 1) : characters.slice(1 - room).join('')}`;
 }

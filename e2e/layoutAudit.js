@@ -1,0 +1,99 @@
+/** Runs in the page. Stands in for system text size, honouring each Text's own limit. */
+function enlargeText(scale) {
+	const limitOf = (element) => {
+		let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
+		for (; fiber; fiber = fiber.return) {
+			const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+			if (allowFontScaling === false) return 1;
+			if (maxFontSizeMultiplier) return maxFontSizeMultiplier;
+		}
+		return Infinity;
+	};
+	const texts = [
+		...document.querySelectorAll(
+			'#root [dir="auto"], #root [dir="auto"] span, #root input, #root textarea',
+		),
+	];
+	for (const text of texts) {
+		if (text.dataset.ownSize !== undefined) text.style.fontSize = text.dataset.ownSize;
+	}
+	const sizes = texts.map((text) => parseFloat(getComputedStyle(text).fontSize));
+	texts.forEach((text, index) => {
+		const factor = Math.min(scale, limitOf(text));
+		if (factor === 1 && text.tagName !== 'SPAN') return;
+		text.dataset.ownSize ??= text.style.fontSize;
+		text.style.fontSize = `${sizes[index] * factor}px`;
+	});
+}
+
+/** Runs in the page. Lists small or unnamed controls, and text that is cut or overlaps other text. */
+function findLayoutFaults() {
+	const faults = [];
+	const isLive = (element) =>
+		element.checkVisibility() && !element.closest('[inert], [aria-hidden="true"]');
+	const root = document.querySelector('[role="dialog"]') ?? document.getElementById('root');
+
+	for (const control of root.querySelectorAll('button, input, textarea, [tabindex="0"]')) {
+		if (!isLive(control)) continue;
+		const { width, height } = control.getBoundingClientRect();
+		const label = control.getAttribute('aria-label');
+		if (!label || !(control.getAttribute('role') || control.matches('input, textarea'))) {
+			faults.push(`no role or label: ${control.outerHTML.slice(0, 120)}`);
+		}
+		if (Math.min(width, height) < 47.5) faults.push(`${label} is ${width}×${height}`);
+	}
+
+	// The part of a line that can be seen now, or null if no scrolling could show all of it.
+	function seenPart(line, element) {
+		const seen = { left: line.left, right: line.right, top: line.top, bottom: line.bottom };
+		const scrolls = { X: false, Y: false };
+		for (let box = element; box; box = box.parentElement) {
+			const style = getComputedStyle(box);
+			const edge = box.getBoundingClientRect();
+			for (const [axis, from, to] of [
+				['X', 'left', 'right'],
+				['Y', 'top', 'bottom'],
+			]) {
+				const overflow = style[`overflow${axis}`];
+				if (overflow === 'visible') continue;
+				scrolls[axis] ||= overflow === 'auto';
+				if (!scrolls[axis] && (seen[from] < edge[from] - 1 || seen[to] > edge[to] + 1)) return null;
+				seen[from] = Math.max(seen[from], edge[from]);
+				seen[to] = Math.min(seen[to], edge[to]);
+			}
+		}
+		return seen;
+	}
+
+	const lines = [];
+	const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
+	while (walker.nextNode()) {
+		const { parentElement: element, data } = walker.currentNode;
+		// A toast floats over the screen, and Undo shortens a long name by design.
+		const isExempt = element.closest('[data-testid="toast"], [data-testid="undo-name"]');
+		if (!data.trim() || !isLive(element) || isExempt) continue;
+		const range = document.createRange();
+		range.setStart(walker.currentNode, 0);
+		range.setEnd(walker.currentNode, data.trimEnd().length);
+		for (const { left, right, top, bottom, width, height } of range.getClientRects()) {
+			// A line's box is taller than its letters, and a wrapped line ends in a space.
+			if (width < 6) continue;
+			const seen = seenPart(
+				{ left, right, top: top + height / 6, bottom: bottom - height / 6 },
+				element,
+			);
+			if (!seen) faults.push(`cut: ${data}`);
+			else lines.push({ ...seen, data });
+		}
+	}
+	lines.forEach((one, index) => {
+		for (const other of lines.slice(index + 1)) {
+			const across = Math.min(one.right, other.right) - Math.max(one.left, other.left);
+			const down = Math.min(one.bottom, other.bottom) - Math.max(one.top, other.top);
+			if (across > 1 && down > 1) faults.push(`"${one.data}" overlaps "${other.data}"`);
+		}
+	});
+	return faults;
+}
+
+module.exports = { enlargeText, findLayoutFaults };
