@@ -1,16 +1,10 @@
 import { createStore } from 'zustand';
 import { describeBoard } from '../helpers/board';
-import { applyEvent, isInPlay, MAX_EVENTS, openingScore, pickServer } from '../helpers/scoring';
+import { isInPlay, MAX_EVENTS, replayed, undone, withEvent, withPick } from '../helpers/scoring';
 import { withSide } from '../helpers/sides/sides';
 
 const NOT_SAVED = 'Not saved, so the score has not changed';
 const AT_LIMIT = `A match can hold ${MAX_EVENTS.toLocaleString('en')} events. End it and start another, or use Undo.`;
-
-const withScore = (match, score) => (score === match.score ? match : { ...match, score });
-
-const withEvent = (match, event) => withScore(match, applyEvent(match, match.score, event));
-
-const undone = (match) => withScore(match, match.score.previous ?? match.score);
 
 const shown = (live) => ({ live, board: live && describeBoard(live) });
 
@@ -55,9 +49,8 @@ export function createMatchStore({ matchInPlay, archive, attempt, plus, stats })
 					if (!(await clearBoard(giveUpId))) return false;
 					const id = await archive.freeId();
 					await plus.getState().protectIfPlus(id);
-					const now = new Date();
-					const score = openingScore(now.getTime());
-					await commit({ id, ...setup, startedAt: now.toISOString(), swapped: false, score }, null);
+					const header = { id, ...setup, startedAt: new Date().toISOString(), swapped: false };
+					await commit(replayed(header, [], []), null);
 					stats.record('match_started');
 					return true;
 				}),
@@ -77,8 +70,7 @@ export function createMatchStore({ matchInPlay, archive, attempt, plus, stats })
 			undo: () => change(undone),
 			swap: () => change((match) => ({ ...match, swapped: !match.swapped })),
 			rename: (side, name) => change((match) => withSide(match, side, { name, playerId: null })),
-			pickServer: (side) =>
-				change((match) => withScore(match, pickServer(match, match.score, side))),
+			pickServer: (side) => change((match) => withPick(match, side)),
 		};
 	});
 }

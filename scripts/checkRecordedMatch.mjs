@@ -23,10 +23,10 @@ export function checkRecordedMatch({
 	if (!/^[AB]*$/.test(rallies)) throw new Error('rallies must be a string of A and B');
 	const format = { sport, rules: { ...sportOf(sport).preset, ...rules } };
 	const problems = [];
-	let score = openingScore(0);
+	let score = openingScore();
 	const play = (event) => {
 		const before = score;
-		score = applyEvent(format, score, { ...event, at: 0 });
+		score = applyEvent(format, score, event);
 		return score !== before;
 	};
 

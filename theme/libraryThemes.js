@@ -15,7 +15,9 @@ function build(palette, navigation) {
 				onSurfaceDisabled: palette.softText,
 				outline: palette.line,
 				backdrop: palette.scrim,
-				elevation: Object.fromEntries([0, 1, 2, 3, 4, 5].map((level) => [`level${level}`, palette.card])),
+				elevation: Object.fromEntries(
+					[0, 1, 2, 3, 4, 5].map((level) => [`level${level}`, palette.card]),
+				),
 			},
 		},
 		navigation: { ...navigation, colors: { ...navigation.colors, background: palette.page } },

@@ -1,10 +1,12 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { sideColorOf } from '../../helpers/sides/sideColors';
 import { sideOf } from '../../helpers/sides/sides';
 import { hasSets, sportOf } from '../../helpers/sports/catalog';
+import { useMatchAfterScore } from '../../hooks/useMatchAfterScore';
 import { useScoringTaps } from '../../hooks/useScoringTaps';
 import { useMatch } from '../../hooks/useSession';
+import { useTapHandlers } from '../../hooks/useTapHandlers';
 import Cue from './Cue';
 import NameTag, { RENAME_ACTION } from './NameTag';
 import PointButtons from './PointButtons';
@@ -24,7 +26,10 @@ function spokenHalf({ points, games, setsWon, serves }, showsSets) {
 
 /** Its own component, so that the label changing with each point redraws nothing inside it. */
 function TapArea({ side, name, color, showsSets, onTap, onRename, children }) {
-	const standing = useMatch((state) => spokenHalf(state.board[side], showsSets));
+	const tapHandlers = useTapHandlers(onTap);
+	const standing = useMatchAfterScore(
+		useCallback((state) => spokenHalf(state.board[side], showsSets), [side, showsSets]),
+	);
 	return (
 		<Pressable
 			role="button"
@@ -33,7 +38,7 @@ function TapArea({ side, name, color, showsSets, onTap, onRename, children }) {
 			onAccessibilityAction={() => onRename(side)}
 			android_disableSound
 			testID={`half-${side}`}
-			onPress={onTap}
+			{...tapHandlers}
 			style={({ pressed }) => [styles.half, { backgroundColor: color }, pressed && styles.pressed]}
 		>
 			{children}

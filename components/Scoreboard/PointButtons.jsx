@@ -1,25 +1,29 @@
 import { StyleSheet, View } from 'react-native';
+import { useTapHandlers } from '../../hooks/useTapHandlers';
 import { RADIUS } from '../../theme/metrics';
 import Touchable from '../Shared/Touchable';
 import BoardText from './BoardText';
 
-export default function PointButtons({ side, name, values, paint, layout, onAdd }) {
+function PointButton({ side, name, value, paint, layout, onAdd }) {
+	const tapHandlers = useTapHandlers(() => onAdd(side, value));
+	const isTall = !layout.isRoomy && !layout.isLow;
 	return (
-		<View style={layout.isRoomy ? styles.stacked : styles.inRow}>
+		<Touchable
+			label={`Add ${value} for ${name}`}
+			testID={`add-${side}-${value}`}
+			style={[styles.button, { backgroundColor: paint.ink }, isTall && styles.tall]}
+			{...tapHandlers}
+		>
+			<BoardText style={[styles.label, { color: paint.color }]}>+{value}</BoardText>
+		</Touchable>
+	);
+}
+
+export default function PointButtons({ values, ...props }) {
+	return (
+		<View style={props.layout.isRoomy ? styles.stacked : styles.inRow}>
 			{values.map((value) => (
-				<Touchable
-					key={value}
-					label={`Add ${value} for ${name}`}
-					testID={`add-${side}-${value}`}
-					onPress={() => onAdd(side, value)}
-					style={[
-						styles.button,
-						{ backgroundColor: paint.ink },
-						!layout.isRoomy && !layout.isLow && styles.tall,
-					]}
-				>
-					<BoardText style={[styles.label, { color: paint.color }]}>+{value}</BoardText>
-				</Touchable>
+				<PointButton key={value} value={value} {...props} />
 			))}
 		</View>
 	);

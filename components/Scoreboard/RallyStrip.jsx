@@ -3,7 +3,7 @@ import { Text, View } from 'react-native';
 import { latestRallies } from '../../helpers/scoring';
 import { sideColorOf } from '../../helpers/sides/sideColors';
 import { drawnOrder, sideOf } from '../../helpers/sides/sides';
-import { useMatch } from '../../hooks/useSession';
+import { useLiveAfterScore } from '../../hooks/useMatchAfterScore';
 import { themedStyles } from '../../theme/palette';
 
 const CHIP = 26;
@@ -29,13 +29,13 @@ const Rally = memo(function Rally({ total, name, color, isHigh }) {
 /** The set's latest rallies, newest on the right. The left half's sit high and the right's low. */
 export default function RallyStrip({ layout }) {
 	const styles = useStyles();
-	const live = useMatch((state) => state.live);
+	const live = useLiveAfterScore();
 	const room = Math.min(12, Math.floor((layout.stripWidth - 16 + GAP) / (CHIP + GAP)));
 	const [leftSide] = drawnOrder(live.swapped);
 
 	return (
 		<View testID="rally-strip" style={styles.strip}>
-			{latestRallies(live.score, room).map(({ seq, side, total }) => {
+			{latestRallies(live, room).map(({ seq, side, total }) => {
 				const { name, color } = sideOf(live, side);
 				return (
 					<Rally key={seq} total={total} name={name} color={color} isHigh={side === leftSide} />

@@ -2,18 +2,20 @@ import { StyleSheet, View } from 'react-native';
 import { useMatch } from '../../hooks/useSession';
 import Icon from '../Shared/Icon';
 
+/** Hidden rather than removed, so that a change of serve needs no new layout. */
 export default function ServeMark({ side, icon, paint, layout }) {
 	const serves = useMatch((state) => state.board[side].serves);
-	const size = layout.isTablet ? 56 : layout.isRoomy ? 38 : 28;
 	return (
-		<View style={[styles.slot, { height: size }]}>
-			{serves && (
-				<View role="img" aria-label="Serving" testID={`serve-${side}`}>
-					<Icon name={icon} size={size} color={paint.ink} />
-				</View>
-			)}
+		<View
+			testID={serves ? `serve-${side}` : undefined}
+			style={serves ? styles.shown : styles.hidden}
+		>
+			<Icon name={icon} size={layout.isTablet ? 56 : layout.isRoomy ? 38 : 28} color={paint.ink} />
 		</View>
 	);
 }
 
-const styles = StyleSheet.create({ slot: { alignItems: 'center' } });
+const styles = StyleSheet.create({
+	shown: { alignSelf: 'center' },
+	hidden: { alignSelf: 'center', opacity: 0 },
+});

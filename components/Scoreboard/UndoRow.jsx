@@ -3,7 +3,8 @@ import { undoTargetOf } from '../../helpers/board';
 import { shortName } from '../../helpers/sides/names';
 import { rivalOf, sideOf } from '../../helpers/sides/sides';
 import { useScoringTaps } from '../../hooks/useScoringTaps';
-import { useMatch } from '../../hooks/useSession';
+import { useLiveAfterScore } from '../../hooks/useMatchAfterScore';
+import { useTapHandlers } from '../../hooks/useTapHandlers';
 import { RADIUS } from '../../theme/metrics';
 import { themedStyles, usePalette } from '../../theme/palette';
 import Icon from '../Shared/Icon';
@@ -26,15 +27,15 @@ function captionsOf(live, layout) {
 
 function UndoButton({ layout, testID, children }) {
 	const styles = useStyles();
-	const live = useMatch((state) => state.live);
-	const { undo } = useScoringTaps();
+	const live = useLiveAfterScore();
+	const tapHandlers = useTapHandlers(useScoringTaps().undo);
 	const { spoken, name, words } = captionsOf(live, layout);
 	return (
 		<Touchable
 			label={spoken}
 			testID={testID}
 			disabled={live.score.seq === 0}
-			onPress={undo}
+			{...tapHandlers}
 			style={[styles.undo, { width: layout.undoWidth }]}
 		>
 			{children}

@@ -1,11 +1,9 @@
 import { hasRallySets, hasSets, sportOf } from '../sports/catalog.js';
 import { applyFix, findFixProblem } from './fix.js';
 import { settleRally } from './rallySets.js';
-import { isInPlay, leaderOf, openingScore, scoreAfter } from './score.js';
+import { copyOfScore, isInPlay, leaderOf, openingScore } from './score.js';
 import { pickServer } from './serve.js';
 import { settleTennisPoint } from './tennisSets.js';
-
-export const MAX_EVENTS = 100_000;
 
 const SETTLE_POINT = {
 	rallySets: settleRally,
@@ -24,51 +22,62 @@ export const canStartQuarter = ({ rules }, score) =>
 export const endFinishes = ({ sport, rules }, score) =>
 	!hasSets(sport) && score.quarter >= (rules.quarters ?? 1);
 
-function advance(format, settle, before, event) {
-	if (!isInPlay(before)) return before;
+function applyRules(format, settle, score, event) {
 	const { rules } = format;
-	const score = scoreAfter(before, event);
 	switch (event.type) {
 		case 'point':
-			if (event.value !== 1 && !rules.pointButtons.includes(event.value)) return before;
+			if (event.value !== 1 && !rules.pointButtons.includes(event.value)) return false;
 			if (event.side === 'A') score.a += event.value;
 			else score.b += event.value;
 			settle(rules, score);
-			return score;
+			return true;
 		case 'quarter':
-			if (!canStartQuarter(format, before)) return before;
+			if (!canStartQuarter(format, score)) return false;
 			score.quarter += 1;
-			return score;
+			return true;
 		case 'fix':
-			if (!hasRallySets(format.sport) || findFixProblem(rules, event)) return before;
+			if (!hasRallySets(format.sport) || findFixProblem(rules, event)) return false;
 			applyFix(rules, score, event);
-			return score;
+			return true;
 		case 'end':
 		case 'giveUp':
-			if (event.type === 'end' && endFinishes(format, before)) {
+			if (event.type === 'end' && endFinishes(format, score)) {
 				score.status = 'finished';
 				score.winner = leaderOf(score);
 			} else score.status = 'abandoned';
-			return score;
+			return true;
 		default:
 			throw new Error(`Unknown event type: ${event.type}`);
 	}
+}
+
+/** Works in place, since a copy for each event would make a replay several times slower. */
+function advance(format, settle, score, event) {
+	if (!isInPlay(score) || !applyRules(format, settle, score, event)) return false;
+	score.event = event;
+	score.seq += 1;
+	score.pick = null;
+	return true;
 }
 
 /**
  * The score after an event, or the very same score if the rules do not allow the event.
  * `format` is anything with a `sport` id and `rules`, such as a match.
  */
-export const applyEvent = (format, score, event) =>
-	advance(format, settleOf(format.sport), score, event);
+export function applyEvent(format, score, event) {
+	const next = copyOfScore(score);
+	return advance(format, settleOf(format.sport), next, event) ? next : score;
+}
 
-/** Plays a whole log. `picks` maps a count of events to the server picked at that moment. */
-export function replay(format, events, { picks = new Map(), startedAt = 0 } = {}) {
+/** Plays a whole log. `picks` lists each `{ seq, side }` picked to serve after `seq` events. */
+export function replay(format, events, picks = []) {
 	const settle = settleOf(format.sport);
-	let score = openingScore(startedAt);
-	for (let seq = 0; ; seq += 1) {
-		if (picks.size && picks.has(seq)) score = pickServer(format, score, picks.get(seq));
-		if (seq === events.length) return score;
-		score = advance(format, settle, score, events[seq]);
+	let score = openingScore();
+	let played = 0;
+	for (const { seq, side } of picks) {
+		for (; played < seq; played += 1) advance(format, settle, score, events[played]);
+		score = pickServer(format, score, side);
 	}
+	for (; played < events.length; played += 1) advance(format, settle, score, events[played]);
+	return score;
 }

@@ -29,7 +29,7 @@ function problemWith(rules, score, set, isFinished) {
 
 /** The first score that the rules cannot produce, as `{ row, message }`; the points come last. */
 export function findFixProblem(rules, { sets, points }) {
-	const score = openingScore(0);
+	const score = openingScore();
 	for (const [row, set] of [...sets, points].entries()) {
 		const isFinished = row < sets.length;
 		const message = problemWith(rules, score, set, isFinished);

@@ -1,55 +1,23 @@
-/**
- * A score is the state after one event, linked to the score before it. A published score never
- * changes, so Undo is `score.previous` and costs the same at any length of match.
- */
+/** All that is derived from a match's events. Only the engine changes one, and only its own copy. */
+export const openingScore = () => ({
+	event: null,
+	seq: 0,
+	status: 'inProgress',
+	winner: null,
+	sets: [],
+	setsA: 0,
+	setsB: 0,
+	gamesA: 0,
+	gamesB: 0,
+	a: 0,
+	b: 0,
+	quarter: 1,
+	evenServer: 'A',
+	pick: null,
+});
 
-const LONGEST_COUNTED_GAP_MS = 3 * 60 * 60 * 1000;
-
-export function openingScore(at) {
-	return {
-		previous: null,
-		event: null,
-		seq: 0,
-		at,
-		playedMs: 0,
-		status: 'inProgress',
-		winner: null,
-		sets: [],
-		setsA: 0,
-		setsB: 0,
-		gamesA: 0,
-		gamesB: 0,
-		a: 0,
-		b: 0,
-		quarter: 1,
-		evenServer: 'A',
-		pick: null,
-	};
-}
-
-/** A copy for the engine to fill in. Spelled out because a spread is several times slower. */
-export function scoreAfter(previous, event) {
-	const gap = event.at - previous.at;
-	return {
-		previous,
-		event,
-		seq: previous.seq + 1,
-		at: event.at,
-		playedMs: previous.playedMs + (gap > 0 && gap <= LONGEST_COUNTED_GAP_MS ? gap : 0),
-		status: previous.status,
-		winner: previous.winner,
-		sets: previous.sets,
-		setsA: previous.setsA,
-		setsB: previous.setsB,
-		gamesA: previous.gamesA,
-		gamesB: previous.gamesB,
-		a: previous.a,
-		b: previous.b,
-		quarter: previous.quarter,
-		evenServer: previous.evenServer,
-		pick: null,
-	};
-}
+// A spread gives the copy a new hidden class, which makes every later replay several times slower.
+export const copyOfScore = (score, changes) => Object.assign(openingScore(), score, changes);
 
 export const isInPlay = (score) => score.status === 'inProgress';
 

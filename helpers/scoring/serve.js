@@ -1,6 +1,6 @@
 import { rivalOf } from '../sides/sides.js';
 import { sportOf } from '../sports/catalog.js';
-import { isAnnouncedDecider, isAtSetStart, isInPlay } from './score.js';
+import { copyOfScore, isAnnouncedDecider, isAtSetStart, isInPlay } from './score.js';
 import { tiebreakTarget } from './tennisSets.js';
 
 function twoEachTurns(rules, { a, b }) {
@@ -47,10 +47,9 @@ export function serverOf({ sport, rules }, score) {
 export const canPickServer = ({ sport }, score) =>
 	Boolean(serveRuleOf(sport)) && isInPlay(score) && (isAtSetStart(score) || isJustFixed(score));
 
-/** A pick is no event: it replaces the latest score, and leaves with it on Undo. */
 export function pickServer(format, score, side) {
 	if (!canPickServer(format, score) || score.pick === side) return score;
 	const turn = serveRuleOf(format.sport).turn(format.rules, score);
 	const evenServer = turn === null ? score.evenServer : afterTurns(side, turn);
-	return { ...score, evenServer, pick: side };
+	return copyOfScore(score, { evenServer, pick: side });
 }

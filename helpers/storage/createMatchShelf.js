@@ -50,7 +50,7 @@ export function createMatchShelf(backend) {
 
 		async write(match, before) {
 			try {
-				await backend.setItem(keyOfMatch(match.id), encodeMatch(match, encodeLog(match.score)));
+				await backend.setItem(keyOfMatch(match.id), encodeMatch(match, encodeLog(match)));
 				beforeFailedWrite.delete(match.id);
 			} catch (error) {
 				beforeFailedWrite.set(match.id, before);

@@ -1,43 +1,45 @@
-/** A match's events and picks of server as compact text. docs/storage.md has the grammar. */
+/** A match's events as compact text. docs/storage.md has the grammar. */
 
 const POINT_LETTERS = 'ABCDEF';
 const TYPE_LETTERS = { quarter: 'Q', end: 'X', giveUp: 'G', fix: 'S' };
-const PICK_LETTERS = { A: 'Y', B: 'Z' };
 
 const TYPES_BY_LETTER = Object.fromEntries(
 	Object.entries(TYPE_LETTERS).map(([type, letter]) => [letter, type]),
 );
 
-const TOKEN = /([YZ])|([A-FQXG])(-?[0-9a-z]+)|S(-?[0-9a-z]+)=(\d+:\d+(?:,\d+:\d+)*)/y;
+const TOKEN = /([A-FQXG])(-?[0-9a-z]+)|S(-?[0-9a-z]+)=(\d+:\d+(?:,\d+:\d+)*)/y;
 
-/** The text that one score adds to the log of the score before it. */
-function tokenOf({ event, previous, pick }) {
-	const picked = pick ? PICK_LETTERS[pick] : '';
-	if (!event) return picked;
+function tokenOf({ startedAt, events }, index) {
+	const event = events[index];
+	const gap = event.at - (index ? events[index - 1].at : Date.parse(startedAt));
 	const letter =
 		event.type === 'point'
 			? POINT_LETTERS[(event.value - 1) * 2 + (event.side === 'A' ? 0 : 1)]
 			: TYPE_LETTERS[event.type];
 	const scores =
 		event.type === 'fix' ? `=${[...event.sets, event.points].map(({ a, b }) => `${a}:${b}`)}` : '';
-	return letter + (event.at - previous.at).toString(36) + scores + picked;
+	return letter + gap.toString(36) + scores;
 }
 
-export function encodeLog(score) {
-	const tokens = [];
-	for (let at = score; at; at = at.previous) tokens.push(tokenOf(at));
-	return tokens.reverse().join('');
-}
+export const encodeLog = (match) => match.events.map((_, index) => tokenOf(match, index)).join('');
 
 /** Like encodeLog, but a point or an Undo only edits the end of the text that it gave last. */
 export function createLogEncoder() {
-	let last = null;
+	let last = { events: [] };
 	let text = '';
-	return (score) => {
-		if (last && score.previous === last) text += tokenOf(score);
-		else if (score === last?.previous) text = text.slice(0, text.length - tokenOf(last).length);
-		else if (score !== last) text = encodeLog(score);
-		last = score;
+	return (match) => {
+		// An event object belongs to one history, so where two logs share it they share all before it.
+		let shared = Math.min(last.events.length, match.events.length);
+		if (last.events[shared - 1] !== match.events[shared - 1]) shared = 0;
+		if (shared === 0) text = encodeLog(match);
+		else {
+			for (let index = last.events.length - 1; index >= shared; index -= 1) {
+				text = text.slice(0, -tokenOf(last, index).length);
+			}
+			for (let index = shared; index < match.events.length; index += 1)
+				text += tokenOf(match, index);
+		}
+		last = match;
 		return text;
 	};
 }
@@ -58,18 +60,13 @@ function readEvent(at, letter) {
 
 export function decodeLog(text, startedAt) {
 	const events = [];
-	const picks = new Map();
-	let at = startedAt;
+	let at = Date.parse(startedAt);
 	for (let position = 0; position < text.length; position = TOKEN.lastIndex) {
 		TOKEN.lastIndex = position;
 		const token = TOKEN.exec(text);
 		if (!token) throw new Error(`Unreadable log at character ${position}`);
-		if (token[1]) {
-			picks.set(events.length, token[1] === PICK_LETTERS.A ? 'A' : 'B');
-			continue;
-		}
-		at += parseInt(token[3] ?? token[4], 36);
-		events.push(token[2] ? readEvent(at, token[2]) : readFix(at, token[5]));
+		at += parseInt(token[2] ?? token[3], 36);
+		events.push(token[1] ? readEvent(at, token[1]) : readFix(at, token[4]));
 	}
-	return { events, picks };
+	return events;
 }

@@ -1,5 +1,5 @@
 import { isFromBeforeToday } from '../plus/retention.js';
-import { applyEvent, isInPlay, summarize } from '../scoring/index.js';
+import { isInPlay, summarize, withEvent } from '../scoring/index.js';
 import { createMatchShelf, MOST_KEYS_A_READ } from './createMatchShelf.js';
 import { openRecord } from './openRecord.js';
 import { isMatchIndex } from './shapes.js';
@@ -33,7 +33,10 @@ export async function openArchive(backend) {
 	const settled = (match) =>
 		match.id === index.value.currentId
 			? match
-			: { ...match, score: applyEvent(match, match.score, { type: 'giveUp', at: match.score.at }) };
+			: withEvent(match, {
+					type: 'giveUp',
+					at: match.score.event?.at ?? Date.parse(match.startedAt),
+				});
 
 	const readSummaries = (ids) => shelf.read(ids, (match) => summarize(settled(match)));
 

@@ -1,5 +1,6 @@
 import { readName } from '../sides/names.js';
 import { sideColorOf } from '../sides/sideColors.js';
+import { SIDES } from '../sides/sides.js';
 import { sportOf } from '../sports/catalog.js';
 import { fieldsOf } from '../sports/ruleFields.js';
 
@@ -27,6 +28,7 @@ export const isStoredMatch = shape({
 	sideB: isSide,
 	startedAt: isTime,
 	swapped: isBoolean,
+	picks: listOf(shape({ seq: isCount, side: oneOf(SIDES) })),
 	log: isText,
 });
 
