@@ -59,6 +59,7 @@ export function createHistoryStore({ archive, enqueue, attempt, plus }) {
 
 			remove: (id) =>
 				attempt('The match could not be deleted', async () => {
+					if ((await archive.readMatchInPlay())?.id === id) throw new Error('It is in progress.');
 					await archive.remove([id]);
 					const { today, deletedIds } = get();
 					set({ today: today.filter((match) => match.id !== id), deletedIds: [...deletedIds, id] });

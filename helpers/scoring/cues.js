@@ -29,10 +29,10 @@ export function latestRallies({ events, score }, most) {
 	const totals = { A: score.a, B: score.b };
 	const rallies = [];
 	for (let seq = events.length; rallies.length < most && totals.A + totals.B > 0; seq -= 1) {
-		const { type, side } = events[seq - 1];
+		const { type, side, value } = events[seq - 1];
 		if (type !== 'point') break;
 		rallies.unshift({ seq, side, total: totals[side] });
-		totals[side] -= 1;
+		totals[side] -= value;
 	}
 	return rallies;
 }

@@ -1,0 +1,174 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { impactAsync } from 'expo-haptics';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
+import {
+	buyPlus,
+	find,
+	get,
+	openApp,
+	play,
+	playSoccer,
+	returnToForeground,
+	start,
+	tap,
+	type,
+	wait,
+} from '../testing/screens';
+
+async function addTeam(name) {
+	await tap('players-link', 'add-player');
+	type('player-name', name);
+	await tap('color-Teal', 'confirm', 'back');
+}
+
+test.each([
+	['cancel', /Purchase cancelled/],
+	['fail', /did not go through.*refused/],
+	['timeout', /did not go through.*did not answer/],
+])('a purchase that the store answers with %s stays free and says so', async (outcome, words) => {
+	const app = await openApp();
+	await tap('history-link');
+	app.services.billing.outcome = outcome;
+	await tap('buy-plus_monthly');
+	if (outcome === 'timeout') await wait(30_000);
+	expect(get('toast')).toHaveTextContent(words);
+	expect(get('buy-plus_monthly')).toBeEnabled();
+});
+
+test('plans that cannot be loaded can be tried again, and Restore says what it found', async () => {
+	const app = await openApp({ prepare: ({ billing }) => (billing.outcome = 'fail') });
+	await tap('history-link');
+	app.services.billing.outcome = 'succeed';
+	await tap('retry-plans', 'restore');
+	expect(get('toast')).toHaveTextContent(/No active subscription/);
+	await app.services.billing.purchase('plus_monthly');
+	await tap('restore');
+	expect(find('paywall')).toBeNull();
+});
+
+test('every Plus feature opens the Paywall, and buying returns to where the user was', async () => {
+	await openApp();
+	for (const way of [['players-link'], ['sport-soccer', 'pick-A']]) {
+		await tap(...way);
+		expect(get('paywall')).toBeOnTheScreen();
+		await tap('back');
+	}
+	await tap('start', 'end', 'confirm', 'share', 'buy-plus_monthly');
+	expect(get('share')).toHaveAccessibleName('Share');
+});
+
+test('the banner shows for free users, collapses with no fill, and is never requested for Plus', async () => {
+	let fills = true;
+	const request = jest.fn(async () => (fills ? { text: 'Banner' } : null));
+	const app = await openApp({ prepare: ({ adSlot }) => (adSlot.request = request) });
+	expect(get('ad-banner')).toHaveTextContent('Banner');
+	fills = false;
+	await app.relaunch();
+	expect(find('ad-banner')).toBeNull();
+	await buyPlus();
+	request.mockClear();
+	await app.relaunch();
+	await start('soccer');
+	expect(request).not.toHaveBeenCalled();
+});
+
+test('returning to the foreground after midnight purges', async () => {
+	const app = await openApp();
+	await playSoccer();
+	jest.setSystemTime(new Date('2027-01-07T00:01'));
+	await returnToForeground();
+	expect([find('match-row'), app.disk.matchKeys()]).toEqual([null, []]);
+});
+
+test('History deletes only after asking, and export needs a match', async () => {
+	const app = await openApp();
+	await buyPlus();
+	await playSoccer();
+	await tap('history-link');
+	shareAsync.mockRejectedValueOnce(new Error('No app can open it'));
+	await tap('export-csv');
+	expect(get('toast')).toHaveTextContent(/export failed.*No app can open it/);
+
+	fireEvent(get('match-row'), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+	await tap('cancel');
+	expect(app.disk.matchKeys()).toHaveLength(1);
+	await tap('match-row', 'delete', 'confirm');
+	expect([find('match-row'), app.disk.matchKeys()]).toEqual([null, []]);
+	expect(get('export-csv')).toBeDisabled();
+});
+
+test('a result is shared as text and as a picture', async () => {
+	const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+	captureRef.mockResolvedValue('/tmp/result.png');
+	await openApp();
+	await buyPlus();
+	await start('soccer');
+	await tap('end', 'confirm', 'share', 'share-text', 'done', 'match-row', 'share', 'share-picture');
+	expect(share).toHaveBeenCalledWith({ message: 'Soccer · Home 0–0 Away' });
+	expect(shareAsync).toHaveBeenCalledWith('file:///tmp/result.png', expect.anything());
+});
+
+test('renaming and deleting a saved team changes no match and no CSV row', async () => {
+	const app = await openApp();
+	await buyPlus();
+	await addTeam('Otters');
+	await start('soccer', {}, ['pick-A', 'player-row']);
+	await tap('end', 'confirm', 'done');
+	const stored = app.disk.items.get('match:1');
+
+	await tap('players-link', 'player-row');
+	type('player-name', 'Seals');
+	await tap('confirm');
+	expect(get('player-row')).toHaveTextContent(/Seals/);
+	await tap('player-row', 'delete-player', 'confirm');
+	expect(screen.getByText('No saved players yet')).toBeOnTheScreen();
+
+	await tap('back', 'history-link', 'export-csv');
+	expect(app.disk.items.get('match:1')).toBe(stored);
+	expect(require('expo-file-system').written.get(shareAsync.mock.lastCall[0])).toContain(
+		'Soccer,Otters,Away',
+	);
+});
+
+test('after a lapse, history is locked and players are read-only until resubscribing', async () => {
+	const app = await openApp();
+	await buyPlus();
+	await addTeam('Otters');
+	await playSoccer();
+	await app.relaunch('2027-01-20 14:00');
+	await tap('players-link', 'player-row');
+	expect(find('player-name')).toBeNull();
+	await tap('back', 'history-link');
+	expect(get('buy-plus_yearly')).not.toHaveTextContent(/trial/);
+	await tap('buy-plus_yearly', 'history-link');
+	expect(get('match-row')).toHaveTextContent(/Home 2–1 Away/);
+});
+
+test('a damaged match is reported on Home, and the others open', async () => {
+	const app = await openApp();
+	await playSoccer();
+	await playSoccer();
+	app.disk.cutInHalf('match:1');
+	const damaged = app.disk.items.get('match:1');
+	await app.relaunch();
+	expect(get('damage-notice')).toHaveTextContent(/One stored match could not be read/);
+	await tap('match-row');
+	expect(get('result-card')).toHaveTextContent(/2–1/);
+	await app.relaunch('2027-01-07 09:00');
+	expect(app.disk.items.get('match:1')).toBe(damaged);
+});
+
+test('settings are kept, and consent is asked once', async () => {
+	const app = await openApp({ consent: 'consent-allow' });
+	await tap('settings-link', 'vibration', 'stats-consent', 'appearance-night');
+	await app.relaunch();
+	await tap('settings-link');
+	expect(get('appearance-night')).toBeChecked();
+	expect(screen.getByText(`Version ${require('../package.json').version}`)).toBeOnTheScreen();
+	await tap('back');
+	await start('soccer');
+	await play('A');
+	expect([impactAsync.mock.calls, app.services.stats.events]).toEqual([[], []]);
+});

@@ -1,0 +1,161 @@
+import { createDisk, failWith } from '../../testing/createDisk';
+import { launch, setClock } from '../../testing/sessions';
+import { STORE_PATIENCE_MS } from '../createPlusStore';
+
+let disk;
+beforeEach(() => {
+	disk = createDisk();
+});
+
+const at = (time, options) => {
+	setClock(time);
+	return launch(disk, options);
+};
+
+async function subscribed(time, plan = 'plus_yearly') {
+	const app = await at(time);
+	await app.plus.getState().purchase(plan);
+	return app;
+}
+
+describe('the midnight purge', () => {
+	test('goes by when a match ended, so one played across midnight is kept for that day', async () => {
+		const app = await at('2027-01-06 23:50');
+		await app.playSoccer();
+		await app.start('soccer');
+		setClock('2027-01-07 00:10');
+		await app.store().end();
+		await app.catchUp();
+		expect(disk.matchKeys()).toEqual(['match:2']);
+		expect((await at('2027-01-07 23:59')).history.getState().today).toHaveLength(1);
+		await at('2027-01-08 00:00');
+		expect(disk.matchKeys()).toEqual([]);
+	});
+
+	test.each([
+		['forward', '2027-03-13', '2027-03-14', '2027-03-15'],
+		['back', '2027-11-06', '2027-11-07', '2027-11-08'],
+	])('keeps to local midnight on the day the clocks go %s', async (_, eve, day, next) => {
+		await (await at(`${eve} 23:45`)).playSoccer();
+		await (await at(`${day} 00:15`, { catchUp: false })).playSoccer();
+		await at(`${day} 23:45`);
+		expect(disk.matchKeys()).toEqual(['match:2']);
+		await at(`${next} 00:15`);
+		expect(disk.matchKeys()).toEqual([]);
+	});
+
+	test('never takes a match in progress, which counts as today’s once it ends', async () => {
+		await (await at('2027-01-06 14:00')).start();
+		const app = await at('2027-02-06 14:00');
+		await app.store().end();
+		expect((await at('2027-02-06 15:00')).history.getState().today).toMatchObject([
+			{ id: 1, playedMs: 0 },
+		]);
+	});
+
+	test('spares the match on screen until the user leaves it', async () => {
+		const app = await at('2027-01-06 23:50');
+		await app.playSoccer();
+		const leave = app.history.getState().holdOnScreen(1);
+		setClock('2027-01-07 00:10');
+		await app.catchUp();
+		expect(disk.matchKeys()).toEqual(['match:1']);
+		leave();
+		await jest.advanceTimersByTimeAsync(10);
+		expect(disk.matchKeys()).toEqual([]);
+	});
+
+	test('runs offline for someone who never subscribed', async () => {
+		await (await at('2027-01-06 14:00')).playSoccer();
+		await at('2027-01-07 14:00', { outcome: 'fail' });
+		expect(disk.matchKeys()).toEqual([]);
+	});
+});
+
+describe("a subscriber's history", () => {
+	test('survives a lapse and shows again on resubscribing, with no second trial', async () => {
+		await (await at('2027-01-06 10:00')).playSoccer();
+		await (await subscribed('2027-01-06 14:00')).playSoccer();
+
+		const lapsed = await at('2027-01-20 14:00');
+		expect(lapsed.isPlus()).toBe(false);
+		expect((await lapsed.plus.getState().loadProducts()).map((plan) => plan.trialEligible)).toEqual(
+			[false, false],
+		);
+		await lapsed.playSoccer();
+
+		const again = await subscribed('2027-01-25 14:00');
+		expect(again.plus.getState().entitlement.expiresAt).toMatch(/^2028-01-25/);
+		expect((await again.history.getState().readPage(null, 30)).matches.map(({ id }) => id)).toEqual(
+			[2, 1],
+		);
+	});
+
+	test.each([
+		['the store cannot be reached', () => {}, 'fail'],
+		['the entitlement is damaged', () => disk.cutInHalf('entitlement'), 'succeed'],
+		['the mark is damaged', () => disk.cutInHalf('mark'), 'succeed'],
+		['the mark is missing', () => disk.items.delete('mark'), 'succeed'],
+	])('is not purged after a lapse while %s', async (_, harm, outcome) => {
+		await (await subscribed('2027-01-06 14:00')).playSoccer();
+		await (await at('2027-01-20 14:00')).playSoccer();
+		harm();
+		await at('2027-01-22 14:00', { outcome });
+		expect(disk.matchKeys()).toEqual(['match:1', 'match:2']);
+	});
+
+	test('is protected before Plus shows, and before a match begun under Plus is written', async () => {
+		const app = await at('2027-01-06 14:00');
+		await app.playSoccer();
+		disk.aroundWrite = (apply, key) => (key === 'mark' ? failWith('I/O error')() : apply());
+		await app.plus.getState().purchase('plus_monthly');
+		expect(app.isPlus()).toBe(false);
+		setClock('2027-01-07 14:00');
+		await app.catchUp();
+		expect(disk.matchKeys()).toEqual(['match:1']);
+
+		const order = [];
+		disk.aroundWrite = (apply, key) => order.push(key) && apply();
+		await app.plus.getState().restore();
+		await app.start();
+		expect(order).toEqual(['mark', 'entitlement', 'mark', 'index', 'match:2']);
+	});
+});
+
+describe('the entitlement', () => {
+	// The trial ends on the 13th at 14:00, and the store last answers on the 12th at 14:00.
+	test.each([
+		['2027-01-13 13:59', 'succeed', true],
+		['2027-01-13 14:01', 'succeed', false],
+		['2027-01-15 13:59', 'fail', true],
+		['2027-01-15 14:01', 'fail', false],
+	])('at %s, when the store would %s, gives Plus: %s', async (time, outcome, isPlus) => {
+		await subscribed('2027-01-06 14:00');
+		await at('2027-01-12 14:00');
+		await at('2027-01-13 09:00', { outcome: 'fail' });
+		expect((await at(time, { outcome })).isPlus()).toBe(isPlus);
+	});
+
+	test('a store that never answers holds up neither launch nor scoring', async () => {
+		await subscribed('2027-01-06 14:00');
+		const app = await at('2027-01-07 14:00', { outcome: 'timeout', catchUp: false });
+		const caughtUp = app.catchUp();
+		await app.start();
+		await app.play('A2');
+		expect([app.isPlus(), app.store().board.pointsWords]).toEqual([true, '2:0']);
+		await jest.advanceTimersByTimeAsync(STORE_PATIENCE_MS);
+		await caughtUp;
+		expect(app.plus.getState()).toMatchObject({ isPlus: true, isStoreUnreachable: true });
+	});
+
+	test('a slow check cannot undo the purchase that overtook it', async () => {
+		const app = await at('2027-01-06 14:00');
+		let answer;
+		app.services.billing.getEntitlement = () => new Promise((resolve) => (answer = resolve));
+		const caughtUp = app.catchUp();
+		await app.plus.getState().purchase('plus_monthly');
+		answer({ isPlus: false, productId: null, expiresAt: null });
+		await caughtUp;
+		expect(app.isPlus()).toBe(true);
+	});
+});

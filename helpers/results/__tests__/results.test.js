@@ -1,0 +1,59 @@
+import { parse } from 'csv-parse/sync';
+import { BLUE, logged, newMatch, played, RED } from '../../../testing/matches';
+import { summarize } from '../../scoring';
+import { csvOf, csvRowOf } from '../csv';
+import { shareText } from '../resultWords';
+
+const result = (sport, script, rules) =>
+	summarize(logged(played(newMatch(sport, rules), script), { type: 'end' }));
+const named = (summary, a, b) => ({
+	...summary,
+	sideA: { ...BLUE, name: a },
+	sideB: { ...RED, name: b },
+});
+const readBack = (summaries) => parse(csvOf(summaries.map(csvRowOf)), { bom: true, columns: true });
+
+const TENNIS = result('tennis', 'B16 A24 A12 B24 AAAABBBB6 B5 A7');
+const EARLY = result('volleyball', 'B20 A25 B9 A12');
+const DRAW = result('soccer', 'AB2');
+
+test.each([
+	[named(TENNIS, 'Sam', 'Alex'), 'Tennis · Sam 2–1 Alex · 6:4 3:6 7:6(5)'],
+	[
+		result('padel', 'B16 A24 A12 B24 B7 A10', { superTiebreak: true }),
+		'Padel · Blue 2–1 Red · 6:4 3:6 [10:7]',
+	],
+	[DRAW, 'Soccer · Blue 2–2 Red'],
+	[EARLY, 'Volleyball · Blue 1–0 Red · 25:20 12:9 · ended early'],
+	[result('volleyball', ''), 'Volleyball · Blue 0–0 Red · ended early'],
+	[result('tennis', 'AAAABBBB6 B2 A3'), 'Tennis · Blue 0–0 Red · 6:6(3:2) · ended early'],
+])('share text %#', (summary, text) => {
+	expect(shareText(summary)).toBe(text);
+});
+
+test('the CSV has a BOM, CRLF and the nine columns', () => {
+	expect(csvOf([TENNIS, EARLY, DRAW].map(csvRowOf))).toBe(
+		[
+			'\uFEFFdate,sport,sideA,sideB,setsA,setsB,setScores,durationMin,winner',
+			'2027-01-06 14:05,Tennis,Blue,Red,2,1,6–4 3–6 7–6(5),68,Blue',
+			'2027-01-06 14:05,Volleyball,Blue,Red,1,0,25–20 12–9,34,',
+			'2027-01-06 14:05,Soccer,Blue,Red,,,2–2,3,Draw',
+			'',
+		].join('\r\n'),
+	);
+});
+
+test.each(['Smith, J.', 'The "Aces"', 'Zoë Müller', '🏐 Spikers', 'a;b'])(
+	'another parser reads %s back',
+	(name) => {
+		expect(readBack([named(TENNIS, name, 'Alex')])).toMatchObject([
+			{ sideA: name, sideB: 'Alex', winner: name },
+		]);
+	},
+);
+
+test.each(['=1+1', '+1', '-1', '@SUM(A1)'])('%s stays text in a spreadsheet', (name) => {
+	expect(readBack([named(TENNIS, name, name)])).toMatchObject([
+		{ sideA: `'${name}`, sideB: `'${name}`, winner: `'${name}` },
+	]);
+});

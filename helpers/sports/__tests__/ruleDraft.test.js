@@ -1,0 +1,84 @@
+import { SPORTS } from '../catalog';
+import { draftOf, readDraft, settleField, stepField } from '../ruleDraft';
+import { fieldsOf, shownFieldsOf } from '../ruleFields';
+import { rulesInWords } from '../ruleWords';
+
+const read = (changes, sport = 'volleyball') => readDraft(sport, { ...draftOf(sport), ...changes });
+const field = (key) => fieldsOf('volleyball').find((one) => one.key === key);
+
+test.each(SPORTS)('the preset of $id is valid as it stands', ({ id, preset }) => {
+	expect(read({}, id)).toEqual({ rules: preset, errors: {} });
+});
+
+test.each([' 25 ', '025', '２５', '25\u00A0'])('%j is 25', (pointsPerSet) => {
+	expect(read({ pointsPerSet }).rules.pointsPerSet).toBe(25);
+});
+
+test.each(['25.5', '2,5', '-1', 'abc', '', '0', '100', '1e1', '2 5', '2²'])(
+	'%j names the field and its range',
+	(pointsPerSet) => {
+		expect(read({ pointsPerSet })).toEqual({
+			rules: null,
+			errors: { pointsPerSet: 'Points per set must be a whole number from 1 to 99.' },
+		});
+	},
+);
+
+test.each([
+	[{ pointsPerSet: '11', pointCap: '10' }, 'pointCap'],
+	[{ pointCap: '25' }, 'pointCap'],
+	[{ pointCap: 'x' }, 'pointCap'],
+	[{ pointsPerSet: '2', requiredLead: '3' }, 'requiredLead'],
+	[{ decidingSetPoints: '1' }, 'decidingSetPoints'],
+	[{ pointCap: '27', decidingSetCap: '15' }, 'decidingSetCap'],
+	[{ pointCap: '27', decidingSetPoints: '27' }, 'decidingSetCap'],
+	[{ setsToWin: '6' }, 'setsToWin'],
+])('%j has one error, on %s', (changes, key) => {
+	expect(Object.keys(read(changes).errors)).toEqual([key]);
+});
+
+test('one set to win turns off the deciding set and the super tiebreak', () => {
+	expect(read({ setsToWin: '1', pointCap: '27', decidingSetCap: '17' }).rules).toMatchObject({
+		decidingSetPoints: null,
+		decidingSetCap: null,
+	});
+	expect(read({ setsToWin: '1', superTiebreak: true }, 'padel').rules.superTiebreak).toBe(false);
+});
+
+test('the tiebreak follows the games per set', () => {
+	expect(read({ pointsPerSet: '4' }, 'tennis').rules.tiebreakAt).toBe(4);
+	expect(read({ tiebreakAt: false }, 'tennis').rules.tiebreakAt).toBeNull();
+});
+
+test.each([
+	['soccer', ''],
+	['basketball', 'useQuarters quarters'],
+	['badminton', 'setsToWin pointsPerSet requiredLead pointCap'],
+	['tennis', 'setsToWin pointsPerSet advantage tiebreakAt superTiebreak'],
+])('%s shows only its own rules', (sport, keys) => {
+	expect(
+		shownFieldsOf(sport, draftOf(sport))
+			.map(({ key }) => key)
+			.join(' '),
+	).toBe(keys);
+});
+
+test('a shorter set shortens the deciding set', () => {
+	const draft = { ...draftOf('volleyball'), pointsPerSet: '011' };
+	expect(settleField(draft, field('pointsPerSet'))).toMatchObject({
+		pointsPerSet: '11',
+		decidingSetPoints: '11',
+	});
+});
+
+test('a cap steps between empty and the first value that is allowed', () => {
+	const capped = stepField(draftOf('volleyball'), field('pointCap'), 1);
+	expect(capped.pointCap).toBe('26');
+	expect(stepField(capped, field('pointCap'), -1).pointCap).toBe('');
+});
+
+test('the summary reads as a line', () => {
+	expect(rulesInWords('volleyball', read({}).rules)).toBe(
+		'First to 3 sets · to 25 · decider to 15 · win by 2',
+	);
+});
