@@ -39,6 +39,8 @@ module.exports = defineConfig([
 		rules: forbid('react', 'react-*', 'expo*', '@react-*/*', 'zustand'),
 	},
 	{ files: TESTS, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
+	// The benchmark installs its own packages, which a plain `npm ci` does not have.
+	{ files: ['scripts/bench/**'], rules: { 'import/no-unresolved': 'off' } },
 	{
 		files: ['scripts/**', 'e2e/**', 'plugins/**', '*.config.js'],
 		languageOptions: { globals: globals.node },

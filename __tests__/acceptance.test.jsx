@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { parse } from 'csv-parse/sync';
-import * as FileSystem from 'expo-file-system';
+
 import { shareAsync } from 'expo-sharing';
 import {
 	buyPlus,
@@ -11,6 +11,7 @@ import {
 	play,
 	playSoccer,
 	points,
+	sharedFile,
 	start,
 	tap,
 	type,
@@ -115,10 +116,7 @@ test('10. Export CSV offers a header and two rows to the share sheet', async () 
 	const [uri] = shareAsync.mock.lastCall;
 	expect(uri).toBe('file:///cache/score-keeper-2027-01-06.csv');
 	const row = { sport: 'Soccer', setScores: '2–1', winner: 'Home' };
-	expect(parse(FileSystem.written.get(uri), { bom: true, columns: true })).toMatchObject([
-		row,
-		row,
-	]);
+	expect(parse(sharedFile(), { bom: true, columns: true })).toMatchObject([row, row]);
 });
 
 test('11. a cap under points per set shows an error and disables Start', async () => {

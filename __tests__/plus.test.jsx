@@ -11,6 +11,7 @@ import {
 	play,
 	playSoccer,
 	returnToForeground,
+	sharedFile,
 	start,
 	tap,
 	type,
@@ -127,9 +128,7 @@ test('renaming and deleting a saved team changes no match and no CSV row', async
 
 	await tap('back', 'history-link', 'export-csv');
 	expect(app.disk.items.get('match:1')).toBe(stored);
-	expect(require('expo-file-system').written.get(shareAsync.mock.lastCall[0])).toContain(
-		'Soccer,Otters,Away',
-	);
+	expect(sharedFile()).toContain('Soccer,Otters,Away');
 });
 
 test('after a lapse, history is locked and players are read-only until resubscribing', async () => {

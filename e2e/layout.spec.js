@@ -23,6 +23,8 @@ for (const [device, { width, height, scheme, names, textScale }] of Object.entri
 
 		async function inspect({ page }, screen) {
 			await page.evaluate(() => document.fonts.ready);
+			// The rally strip draws a frame after the score.
+			await page.waitForTimeout(100);
 			if (textScale) await page.evaluate(enlargeText, textScale);
 			await expect.soft
 				.poll(() => page.evaluate(findLayoutFaults), { message: screen, timeout: 3000 })

@@ -15,7 +15,3 @@ export function useMatchAfterScore(select) {
 	}, [match, select]);
 	return value;
 }
-
-const selectLive = (state) => state.live;
-
-export const useLiveAfterScore = () => useMatchAfterScore(selectLive);

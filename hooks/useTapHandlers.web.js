@@ -16,10 +16,11 @@ export function useTapHandlers(onTap) {
 		onTouchEnd(event) {
 			const from = start.current;
 			start.current = null;
-			if (!from || !event.cancelable || event.isDefaultPrevented()) return;
+			if (!from || event.isDefaultPrevented()) return;
 			const { pageX, pageY } = event.changedTouches[0];
 			if (Math.hypot(pageX - from[0], pageY - from[1]) > SLIDE_PX) return;
-			event.preventDefault();
+			// Once the browser takes a slide for a scroll, there is no click to cancel.
+			if (event.cancelable) event.preventDefault();
 			onTap();
 		},
 	};

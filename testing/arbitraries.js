@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { draftOf, readDraft } from '../helpers/sports/ruleDraft';
 import { fieldsOf } from '../helpers/sports/ruleFields';
 import { newMatch } from './matches';

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { shareAsync } from 'expo-sharing';
 import { AppState } from 'react-native';
 import App from '../App';
 import { createServices } from '../helpers/services';
@@ -49,8 +50,8 @@ export async function returnToForeground() {
 /** The whole app on an empty disk, past the consent sheet. `prepare` adjusts the local services. */
 export async function openApp({ consent = 'consent-decline', prepare } = {}) {
 	// React's act() waits on these, and would hang on fakes.
-const doNotFake = ['nextTick', 'setImmediate', 'queueMicrotask'];
-jest.useFakeTimers({ now: new Date('2027-01-06T14:00'), doNotFake });
+	const doNotFake = ['nextTick', 'setImmediate', 'queueMicrotask'];
+	jest.useFakeTimers({ now: new Date('2027-01-06T14:00'), doNotFake });
 	const app = { disk: createDisk() };
 
 	function createTestServices(needs) {
@@ -73,6 +74,10 @@ jest.useFakeTimers({ now: new Date('2027-01-06T14:00'), doNotFake });
 	if (consent) await tap(consent);
 	return app;
 }
+
+/** The text of the file that was last offered to the share sheet. */
+export const sharedFile = () =>
+	jest.requireMock('expo-file-system').written.get(shareAsync.mock.lastCall[0]);
 
 export const buyPlus = () => tap('history-link', 'buy-plus_yearly');
 

@@ -3,11 +3,13 @@ import { Text, View } from 'react-native';
 import { latestRallies } from '../../helpers/scoring';
 import { sideColorOf } from '../../helpers/sides/sideColors';
 import { drawnOrder, sideOf } from '../../helpers/sides/sides';
-import { useLiveAfterScore } from '../../hooks/useMatchAfterScore';
+import { useMatchAfterScore } from '../../hooks/useMatchAfterScore';
 import { themedStyles } from '../../theme/palette';
 
 const CHIP = 26;
 const GAP = 3;
+
+const selectLive = (state) => state.live;
 
 const Rally = memo(function Rally({ total, name, color, isHigh }) {
 	const styles = useStyles();
@@ -29,7 +31,7 @@ const Rally = memo(function Rally({ total, name, color, isHigh }) {
 /** The set's latest rallies, newest on the right. The left half's sit high and the right's low. */
 export default function RallyStrip({ layout }) {
 	const styles = useStyles();
-	const live = useLiveAfterScore();
+	const live = useMatchAfterScore(selectLive);
 	const room = Math.min(12, Math.floor((layout.stripWidth - 16 + GAP) / (CHIP + GAP)));
 	const [leftSide] = drawnOrder(live.swapped);
 

@@ -102,7 +102,7 @@ const useStyles = themedStyles((palette) => ({
 	words: { gap: 4, paddingHorizontal: 16, paddingTop: 20, paddingBottom: 12 },
 	outcome: { color: palette.accent, fontSize: 24, fontWeight: '700', textAlign: 'center' },
 	matchup: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-	name: { flex: 1, color: palette.text, fontSize: 15 },
+	name: { flex: 1, minWidth: 0, color: palette.text, fontSize: 15 },
 	nameA: { textAlign: 'right' },
 	tally: { color: palette.text, fontSize: 48, fontWeight: '700' },
 	sets: { color: palette.softText, fontSize: 15, textAlign: 'center' },

@@ -3,7 +3,7 @@ import { undoTargetOf } from '../../helpers/board';
 import { shortName } from '../../helpers/sides/names';
 import { rivalOf, sideOf } from '../../helpers/sides/sides';
 import { useScoringTaps } from '../../hooks/useScoringTaps';
-import { useLiveAfterScore } from '../../hooks/useMatchAfterScore';
+import { useMatch } from '../../hooks/useSession';
 import { useTapHandlers } from '../../hooks/useTapHandlers';
 import { RADIUS } from '../../theme/metrics';
 import { themedStyles, usePalette } from '../../theme/palette';
@@ -27,7 +27,7 @@ function captionsOf(live, layout) {
 
 function UndoButton({ layout, testID, children }) {
 	const styles = useStyles();
-	const live = useLiveAfterScore();
+	const live = useMatch((state) => state.live);
 	const tapHandlers = useTapHandlers(useScoringTaps().undo);
 	const { spoken, name, words } = captionsOf(live, layout);
 	return (

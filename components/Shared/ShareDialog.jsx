@@ -29,19 +29,22 @@ export default function ShareDialog({ summary, onClose }) {
 			}
 		});
 
-	const way = (label, send) => ({
-		kind: 'main',
-		label,
-		testID: `share-${label.toLowerCase()}`,
-		disabled: isBusy,
-		onPress: () => share(send),
-	});
-
 	return (
 		<AppDialog
 			title="Share the result"
-			confirm={way('Picture', () => sharePicture(picture.current, fileName))}
-			other={way('Text', () => shareWords(shareText(summary)))}
+			confirm={{
+				label: 'Picture',
+				testID: 'share-picture',
+				disabled: isBusy,
+				onPress: () => share(() => sharePicture(picture.current, fileName)),
+			}}
+			other={{
+				kind: 'main',
+				label: 'Text',
+				testID: 'share-text',
+				disabled: isBusy,
+				onPress: () => share(() => shareWords(shareText(summary))),
+			}}
 			onCancel={onClose}
 		>
 			<View ref={picture} collapsable={false} style={styles.picture}>

@@ -60,8 +60,8 @@ describe('damage', () => {
 			const app = await launch(disk);
 			expect([app.store().live, app.history.getState().unreadableIds]).toEqual([null, [1]]);
 			await app.playSoccer();
-await app.history.getState().refreshToday();
-expect([disk.items.get('match:1'), todayIds(app)]).toEqual([damaged, [2]]);
+			await app.history.getState().refreshToday();
+			expect([disk.items.get('match:1'), todayIds(app)]).toEqual([damaged, [2]]);
 		},
 	);
 

@@ -25,9 +25,10 @@ export function readName(text) {
 export function shortName(name, rival, room) {
 	const characters = charactersOf(name);
 	if (characters.length <= room) return name;
-	const head = characters.slice(0, room - 1).join('');
-	if (!rival.startsWith(head)) return `${head.trim()}…`;
-	const tail = characters.slice(-room).join('');
+	const part = (from, to) => characters.slice(from, to).join('');
+	const tail = part(-room);
+	const startsAlike = rival.startsWith(part(0, room >> 1));
+	if (!startsAlike || rival.endsWith(tail)) return `${part(0, room - 1).trim()}…`;
 	// Starts at a whole word where there is one.
-	return `…${tail.includes(' ') ? tail.slice(tail.indexOf(' ') + 1) : characters.slice(1 - room).join('')}`;
+	return `…${tail.includes(' ') ? tail.slice(tail.indexOf(' ') + 1) : part(1 - room)}`;
 }

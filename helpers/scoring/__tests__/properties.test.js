@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { anyActions, anyMatch } from '../../../testing/arbitraries';
 import { acted, played } from '../../../testing/matches';
 import { describeBoard, undoTargetOf } from '../../board';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { fixOf, logged, newMatch, played } from '../../../testing/matches';
 import { describeBoard } from '../../board';
 import { csvRowOf } from '../../results/csv';
