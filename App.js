@@ -1,7 +1,9 @@
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import AppFrame from './AppFrame';
 import MessagePage from './components/Shared/MessagePage';
 import Toasts from './components/Shared/Toasts';
+import { noteTouchEnd } from './helpers/device/touches';
 import { useLaunch } from './hooks/useLaunch';
 
 function Launch(options) {
@@ -33,8 +35,12 @@ function Launch(options) {
 export default function App({ backend, createServices }) {
 	return (
 		<SafeAreaProvider>
-			<Launch backend={backend} createServices={createServices} />
+			<View style={styles.fill} onTouchEnd={noteTouchEnd}>
+				<Launch backend={backend} createServices={createServices} />
+			</View>
 			<Toasts />
 		</SafeAreaProvider>
 	);
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useStore } from 'zustand';
@@ -8,6 +9,7 @@ import Covered from './components/Shared/Covered';
 import ErrorBoundary from './components/Shared/ErrorBoundary';
 import { useOpenDialogs } from './context/openDialogs';
 import { SessionContext } from './context/SessionContext';
+import { matchSystemParts } from './helpers/device/systemAppearance';
 import { useOnForeground } from './hooks/useOnForeground';
 import Routes from './pages/Routes';
 import { libraryThemesOf } from './theme/libraryThemes';
@@ -22,6 +24,7 @@ export default function AppFrame({ session }) {
 	const palette = paletteFor(appearance, useColorScheme());
 	const themes = libraryThemesOf(palette);
 	useOnForeground(session.catchUp);
+	useEffect(() => matchSystemParts(appearance), [appearance]);
 
 	return (
 		<SessionContext value={session}>

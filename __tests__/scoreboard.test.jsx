@@ -132,6 +132,22 @@ test('no point is scored behind a dialog, which a screen reader can open', async
 	expect(points()).toBe('0:0');
 });
 
+test.each([
+	['half-A', 700, '1:0', false],
+	['half-A', 5000, '0:0', false],
+	['name-A', 100, '1:0', false],
+	['name-A', 700, '0:0', true],
+])('a drifting finger on %s for %i ms gives %s', async (id, ms, score, renames) => {
+	const touch = { pageX: 80, pageY: 400 };
+	const eventAt = (timestamp) => ({
+		nativeEvent: { ...touch, timestamp, changedTouches: [touch] },
+	});
+	fireEvent(get(id), 'pressIn', eventAt(1000));
+	fireEvent.press(get(id), eventAt(1000 + ms));
+	await wait();
+	expect([points(), find('rename-input') !== null]).toEqual([score, renames]);
+});
+
 test('a screen reader hears the new score', async () => {
 	await play('B');
 	await wait(300);

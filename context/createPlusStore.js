@@ -3,6 +3,12 @@ import { givesPlus } from '../helpers/plus/entitlement';
 
 export const STORE_PATIENCE_MS = 10_000;
 
+const BOUGHT_BUT_UNSAVED = {
+	title: 'Plus is bought, but could not be saved',
+	detail: 'Free up some storage, then tap Restore.',
+	isError: true,
+};
+
 /** Stops waiting for the store. The request itself goes on, so a late answer still counts. */
 function unlessSlow(request, patienceMs = STORE_PATIENCE_MS) {
 	let timer;
@@ -96,10 +102,9 @@ export function createPlusStore({ storage, attempt, billing, stats, notify }) {
 				const outcome = await transact('The purchase did not go through', request, patienceMs);
 				if (outcome === 'cancelled') notify({ title: 'Purchase cancelled' });
 				if (outcome === 'free') notify({ title: 'The store has not confirmed the purchase' });
-				if (outcome === 'plus' && get().isPlus) {
-					notify({ title: 'Plus is on' });
-					stats.record('plus_purchased');
-				}
+				if (outcome !== 'plus') return;
+				stats.record('plus_purchased');
+				notify(get().isPlus ? { title: 'Plus is on' } : BOUGHT_BUT_UNSAVED);
 			},
 
 			async restore() {

@@ -7,20 +7,27 @@ function phoneOf(page) {
 	// Screens behind the top one stay in the page, hidden.
 	const get = (id) => page.getByTestId(id).filter({ visible: true });
 
-	async function touch(points, holdMs) {
-		const devtools = await page.context().newCDPSession(page);
+	let devtools;
+	async function touchEvent(type, touchPoints, timestamp) {
+		devtools ??= await page.context().newCDPSession(page);
+		await devtools.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
+	}
+
+	/** One finger along a path. Its events carry their own times, whatever the machine's speed. */
+	async function touch(points, stepMs) {
+		const start = Date.now();
+		const timeAt = (step) => (start + step * stepMs) / 1000;
 		for (const [index, point] of points.entries()) {
-			const type = index ? 'touchMove' : 'touchStart';
-			await devtools.send('Input.dispatchTouchEvent', { type, touchPoints: [point] });
-			await page.waitForTimeout(holdMs);
+			await touchEvent(index ? 'touchMove' : 'touchStart', [point], timeAt(index));
+			await page.waitForTimeout(stepMs);
 		}
-		await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-		await devtools.detach();
+		await touchEvent('touchEnd', [], timeAt(points.length));
 	}
 
 	const phone = {
 		page,
 		get,
+		touchEvent,
 		async tap(...ids) {
 			for (const id of ids) await get(id).first().tap();
 		},

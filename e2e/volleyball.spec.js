@@ -61,6 +61,54 @@ test('a slow or sliding tap, a mouse and a keyboard each score once', async ({ p
 	await expect(phone.get('rename-input')).toHaveValue('Away');
 });
 
+test('a double tap on Resume or Cancel does not score', async ({ phone }) => {
+	await phone.start('volleyball');
+	for (const [opener, id] of [
+		['back', 'resume'],
+		['end', 'cancel'],
+	]) {
+		await phone.tap(opener);
+
+		const { x, y, height } = await phone.get(id).boundingBox();
+		// The touches carry their own times, so that a slow machine makes the same double tap.
+		const now = Date.now() / 1000;
+		for (const timestamp of [now, now + 0.15]) {
+			await phone.touchEvent('touchStart', [{ x: x + 40, y: y + height - 8 }], timestamp);
+			await phone.touchEvent('touchEnd', [], timestamp + 0.03);
+			await expect(phone.get(id)).toHaveCount(0);
+		}
+		await phone.expectPoints(0, 0);
+	}
+});
+
+test('a resting finger neither scores nor stops the taps beside it', async ({ phone, page }) => {
+	await phone.start('volleyball');
+	const send = (type, ...points) => phone.touchEvent(type, points);
+	const [resting, tapping] = [
+		{ id: 0, x: 380, y: 500 },
+		{ id: 1, x: 100, y: 500 },
+	];
+	await send('touchStart', resting);
+	for (let taps = 0; taps < 3; taps += 1) {
+		await page.waitForTimeout(450);
+		await send('touchStart', resting, tapping);
+		await send('touchEnd', tapping);
+	}
+	await send('touchEnd');
+	await phone.expectPoints(3, 0);
+});
+
+test('Rename stays usable in the strip that a keyboard leaves', async ({ phone, page }) => {
+	await phone.start('volleyball');
+	await phone.hold('name-B');
+	await page.setViewportSize({ width: 800, height: 140 });
+	await expect(phone.get('rename-input')).toBeInViewport({ ratio: 1 });
+	await phone.get('rename-input').fill('Otters');
+	await phone.tap('confirm');
+	await page.setViewportSize({ width: 800, height: 360 });
+	await expect(phone.get('name-B')).toHaveText('Otters');
+});
+
 test('no tap or key scores behind a dialog', async ({ phone, page }) => {
 	await phone.start('volleyball');
 	await phone.get('half-A').focus();

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { sideColorOf } from '../../helpers/sides/sideColors';
 import { sideOf } from '../../helpers/sides/sides';
 import { hasSets, sportOf } from '../../helpers/sports/catalog';
+import { countOf } from '../../helpers/sports/ruleWords';
 import { useMatchAfterScore } from '../../hooks/useMatchAfterScore';
 import { useScoringTaps } from '../../hooks/useScoringTaps';
 import { useMatch } from '../../hooks/useSession';
@@ -17,8 +18,8 @@ import SetsWon from './SetsWon';
 function spokenHalf({ points, games, setsWon, serves }, showsSets) {
 	const parts = [
 		points,
-		games !== null && `${games} games`,
-		showsSets && `${setsWon} sets`,
+		games !== null && countOf(games, 'game'),
+		showsSets && countOf(setsWon, 'set'),
 		serves && 'serving',
 	];
 	return parts.filter(Boolean).join(', ');

@@ -1,24 +1,12 @@
-import { useRef } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
+import { useTapHandlers } from '../../hooks/useTapHandlers';
 import BoardText from './BoardText';
 
 export const RENAME_ACTION = [{ name: 'rename', label: 'Rename' }];
 
 /** A tap scores like the rest of the half; a long press renames and never scores. */
 export default function NameTag({ side, name, size, height, paint, onHeight, onTap, onRename }) {
-	const wasHeld = useRef(false);
-
-	function rename() {
-		wasHeld.current = true;
-		onRename(side);
-	}
-
-	// In a browser, lifting the finger would click whatever the new dialog has put under it.
-	function cancelClickAfterHold(event) {
-		if (wasHeld.current && event.cancelable) event.preventDefault();
-		wasHeld.current = false;
-	}
-
+	const tapHandlers = useTapHandlers(onTap, () => onRename(side));
 	return (
 		<Pressable
 			// A half that scores speaks for its name; basketball's does not.
@@ -28,9 +16,7 @@ export default function NameTag({ side, name, size, height, paint, onHeight, onT
 			tabIndex={-1}
 			android_disableSound
 			testID={`name-${side}`}
-			onPress={onTap}
-			onLongPress={rename}
-			onTouchEnd={cancelClickAfterHold}
+			{...tapHandlers}
 			style={({ pressed }) => [styles.tag, { minHeight: height }, pressed && styles.pressed]}
 		>
 			<BoardText

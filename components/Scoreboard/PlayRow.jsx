@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { sideOf } from '../../helpers/sides/sides';
 import { hasRallySets, hasSets } from '../../helpers/sports/catalog';
 import { useMatch } from '../../hooks/useSession';
 import { themedStyles } from '../../theme/palette';
@@ -19,7 +20,7 @@ function Hint({ children }) {
 }
 
 function TennisServer() {
-	const name = useMatch(({ live, board }) => board.server && live[`side${board.server}`].name);
+	const name = useMatch(({ live, board }) => board.server && sideOf(live, board.server).name);
 	return name && <Hint>{name} to serve</Hint>;
 }
 

@@ -7,7 +7,8 @@ const DIGIT_WIDTH = 0.68;
 
 function Digits({ side, ink, box }) {
 	const points = useMatch((state) => state.board[side].points);
-	// Sized for two digits from the start, so that 9 to 10 changes nothing else.
+	// Sized for two digits from the start, so that 9 to 10 changes nothing else. With a set line
+	// height, adjustsFontSizeToFit can shrink text to nothing on iOS, so it is not used.
 	const fontSize = Math.floor(
 		Math.min(box.width / (DIGIT_WIDTH * Math.max(2, points.length)), box.height / 1.05),
 	);
@@ -16,7 +17,7 @@ function Digits({ side, ink, box }) {
 			testID={`points-${side}`}
 			allowFontScaling={false}
 			numberOfLines={1}
-			adjustsFontSizeToFit
+
 			style={[styles.digits, { color: ink, fontSize, lineHeight: Math.floor(fontSize * 1.05) }]}
 		>
 			{points}

@@ -30,13 +30,16 @@ export default function SetStrip() {
 	const swapped = useMatch((state) => state.live.swapped);
 	const hint = useMatch((state) => sportOf(state.live.sport).hint);
 
+	const showNewest = () => scroller.current?.scrollToEnd({ animated: false });
+
 	return (
 		<ScrollView
 			ref={scroller}
 			horizontal
 			testID="set-strip"
 			showsHorizontalScrollIndicator={false}
-			onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
+			onLayout={showNewest}
+			onContentSizeChange={showNewest}
 			style={styles.strip}
 			contentContainerStyle={styles.row}
 		>

@@ -19,6 +19,8 @@ export default function SetupScreen({ route }) {
 	const { id: sport, label, formats, preset } = sportOf(route.params.sport);
 	const form = useSetupForm(sport);
 	const { begin, question } = useTakeBoard(form.start);
+	const fields = shownFieldsOf(sport, form.draft);
+	const wrongField = fields.find(({ key }) => form.errors[key]);
 	const isFormat = (format) =>
 		sameRules(form.rules, readDraft(sport, draftOf(sport, format.rules)).rules);
 
@@ -26,13 +28,21 @@ export default function SetupScreen({ route }) {
 		<Page
 			title={label}
 			footer={
-				<AppButton
-					kind="main"
-					label="Start"
-					testID="start"
-					disabled={!form.isValid}
-					onPress={begin}
-				/>
+				<>
+					{/* The field's own error can be scrolled away or under the keyboard. */}
+					{wrongField && (
+						<AppText kind="error" style={styles.blocker}>
+							Correct “{wrongField.label}” to start
+						</AppText>
+					)}
+					<AppButton
+						kind="main"
+						label="Start"
+						testID="start"
+						disabled={!form.isValid}
+						onPress={begin}
+					/>
+				</>
 			}
 		>
 			{SIDES.map((side) => (
@@ -57,9 +67,9 @@ export default function SetupScreen({ route }) {
 				/>
 			)}
 			<AppText kind="accent" testID="rule-summary" style={styles.summary}>
-				{form.rules ? rulesInWords(sport, form.rules) : 'Correct the marked rule to start'}
+				{form.rules ? rulesInWords(sport, form.rules) : 'These rules are not valid yet'}
 			</AppText>
-			{shownFieldsOf(sport, form.draft).map((field) =>
+			{fields.map((field) =>
 				field.isSwitch ? (
 					<SwitchRow
 						key={field.key}
@@ -88,5 +98,6 @@ export default function SetupScreen({ route }) {
 
 const styles = StyleSheet.create({
 	section: { marginTop: 6 },
+	blocker: { textAlign: 'center', marginBottom: 6 },
 	summary: { textAlign: 'center', fontWeight: '500', fontSize: 14 },
 });

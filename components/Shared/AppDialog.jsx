@@ -33,6 +33,22 @@ export default function AppDialog({ title, text, confirm, other, cancel, onCance
 
 	const width = Math.min(420, window.width - 2 * MARGIN);
 	const maxHeight = room - insets.top - insets.bottom - 2 * MARGIN;
+	// A keyboard on a phone on its side leaves room for one field, so the rest scrolls or goes.
+	const isTight = maxHeight < 220;
+	const actions = (
+		<View style={[styles.actions, !isTight && styles.pinned]}>
+			<AppButton
+				label="Cancel"
+				testID="cancel"
+				onPress={onCancel}
+				style={styles.action}
+				{...cancel}
+			/>
+			{other && <AppButton style={styles.action} {...other} />}
+			{confirm && <AppButton kind="main" testID="confirm" style={styles.action} {...confirm} />}
+		</View>
+	);
+
 	return (
 		<Portal>
 			<KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
@@ -49,23 +65,12 @@ export default function AppDialog({ title, text, confirm, other, cancel, onCance
 								keyboardShouldPersistTaps="handled"
 								contentContainerStyle={styles.content}
 							>
-								<AppText kind="title">{title}</AppText>
+								{!isTight && <AppText kind="title">{title}</AppText>}
 								{text && <AppText>{text}</AppText>}
 								{children}
+								{isTight && actions}
 							</ScrollView>
-							<View style={styles.actions}>
-								<AppButton
-									label="Cancel"
-									testID="cancel"
-									onPress={onCancel}
-									style={styles.action}
-									{...cancel}
-								/>
-								{other && <AppButton style={styles.action} {...other} />}
-								{confirm && (
-									<AppButton kind="main" testID="confirm" style={styles.action} {...confirm} />
-								)}
-							</View>
+							{!isTight && actions}
 						</View>
 					</Dialog>
 				</View>
@@ -90,8 +95,8 @@ const useStyles = themedStyles((palette) => ({
 		flexDirection: 'row',
 		flexWrap: 'wrap',
 		gap: 8,
-		padding: PAGE_PADDING,
-		paddingTop: 12,
+		paddingBottom: PAGE_PADDING,
 	},
+	pinned: { paddingHorizontal: PAGE_PADDING, paddingTop: 12 },
 	action: { flexGrow: 1 },
 }));

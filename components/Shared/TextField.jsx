@@ -1,5 +1,5 @@
 import { TextInput } from 'react-native';
-import { cardOf, PAGE_TEXT_SCALE, TARGET } from '../../theme/metrics';
+import { BOARD_TEXT_SCALE, cardOf, PAGE_TEXT_SCALE, TARGET } from '../../theme/metrics';
 import { themedStyles, usePalette } from '../../theme/palette';
 
 /** Inside a dialog, pass `defaultValue`: a `value` reaches it a render late and moves the cursor. */
@@ -18,7 +18,7 @@ export default function TextField({ label, hasError, isNumber, style, ...props }
 			enterKeyHint="done"
 			disableFullscreenUI
 			keyboardAppearance={palette.isDark ? 'dark' : 'light'}
-			maxFontSizeMultiplier={isNumber ? 1.3 : PAGE_TEXT_SCALE}
+			maxFontSizeMultiplier={isNumber ? BOARD_TEXT_SCALE : PAGE_TEXT_SCALE}
 			placeholderTextColor={palette.softText}
 			style={[styles.field, isNumber && styles.number, style, hasError && styles.error]}
 			{...props}

@@ -1,8 +1,7 @@
-import { useEffect } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { announce } from '../../helpers/device/announce';
+import { useAlertForVoiceOver } from '../../hooks/useAlertForVoiceOver';
 import { RADIUS } from '../../theme/metrics';
 import { PaletteContext } from '../../theme/palette';
 import { night } from '../../theme/palettes/night';
@@ -10,13 +9,16 @@ import AppText from './AppText';
 
 /** Dark by day too, and open to taps, so that it never costs a point on the half below it. */
 function Message({ text1: title, text2: detail, isVisible, props }) {
-	useEffect(() => {
-		if (isVisible && Platform.OS !== 'web') announce([title, detail].filter(Boolean).join('. '));
-	}, [isVisible, title, detail]);
+	useAlertForVoiceOver(isVisible && [title, detail].filter(Boolean).join('. '));
 	if (!isVisible) return null;
 	return (
 		<PaletteContext value={night}>
-			<View role="alert" testID="toast" style={[styles.toast, props.isError && styles.error]}>
+			<View
+				role="alert"
+				aria-live="polite"
+				testID="toast"
+				style={[styles.toast, props.isError && styles.error]}
+			>
 				<AppText kind="strong">{title}</AppText>
 				{detail && <AppText kind="soft">{detail}</AppText>}
 			</View>

@@ -85,6 +85,19 @@ describe('damage', () => {
 		expect(app.store().board.pointsWords).toBe('12:10');
 	});
 
+	test('a match whose file the device cannot read is reported, and the rest opens', async () => {
+		const disk = await usedDisk();
+		const refusing = (read) => async (keys) =>
+			[keys].flat().includes('match:3') ? failWith('Not UTF-8')() : read(keys);
+		const app = await launch({
+			...disk,
+			getItem: refusing(disk.getItem),
+			multiGet: refusing(disk.multiGet),
+		});
+		expect([app.history.getState().unreadableIds, todayIds(app)]).toEqual([[3], [2, 1]]);
+		expect(await app.start()).toBe(true);
+	});
+
 	test('a read that fails stops the launch instead of counting as empty', async () => {
 		const disk = await usedDisk();
 		const before = new Map(disk.items);

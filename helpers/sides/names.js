@@ -21,14 +21,29 @@ export function readName(text) {
 	return { name };
 }
 
-/** Shortens a name for a small button, keeping the end that tells it from its rival. */
+/** Shortens a name for a small button, keeping the first word that tells it from its rival. */
 export function shortName(name, rival, room) {
 	const characters = charactersOf(name);
 	if (characters.length <= room) return name;
-	const part = (from, to) => characters.slice(from, to).join('');
-	const tail = part(-room);
-	const startsAlike = rival.startsWith(part(0, room >> 1));
-	if (!startsAlike || rival.endsWith(tail)) return `${part(0, room - 1).trim()}…`;
-	// Starts at a whole word where there is one.
-	return `…${tail.includes(' ') ? tail.slice(tail.indexOf(' ') + 1) : part(1 - room)}`;
+	const rivals = charactersOf(rival);
+	const difference = characters.findIndex((character, index) => character !== rivals[index]);
+	const telling = difference < 0 ? characters.length - 1 : difference;
+	const wordEnd = [...characters, ' '].indexOf(' ', telling);
+
+	// The earliest word to start from that leaves room for the telling one and the ellipses.
+	const needed = (from) => wordEnd - from + (from > 0) + (wordEnd < characters.length);
+	const wordStarts = [...characters.keys()].filter(
+		(at) => at <= telling && (at === 0 || characters[at - 1] === ' '),
+	);
+	const from =
+		wordStarts.find((at) => needed(at) <= room) ??
+		Math.max(wordStarts[wordStarts.length - 1], telling + 3 - room);
+
+	const kept = [...(from > 0 ? ['…'] : []), ...characters.slice(from)];
+	return kept.length <= room
+		? kept.join('')
+		: `${kept
+				.slice(0, room - 1)
+				.join('')
+				.trim()}…`;
 }

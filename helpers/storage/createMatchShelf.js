@@ -20,6 +20,12 @@ export function createMatchShelf(backend) {
 	// iOS serves a failed write back from its read cache, so the last good state is kept here.
 	const beforeFailedWrite = new Map();
 
+	// On iOS one unreadable file fails its whole batch. Read alone, it counts as a damaged match.
+	async function readTexts(keys) {
+		const readAlone = async (key) => [key, await backend.getItem(key).catch(() => '')];
+		return new Map(await backend.multiGet(keys).catch(() => Promise.all(keys.map(readAlone))));
+	}
+
 	return {
 		async listIds() {
 			const keys = await backend.getAllKeys();
@@ -33,7 +39,7 @@ export function createMatchShelf(backend) {
 			const matches = [];
 			const unreadableIds = [];
 			for (const page of pagesOf(ids)) {
-				const texts = new Map(await backend.multiGet(page.map(keyOfMatch)));
+				const texts = await readTexts(page.map(keyOfMatch));
 				for (const id of page) {
 					const text = texts.get(keyOfMatch(id)) ?? null;
 					let match = beforeFailedWrite.get(id);

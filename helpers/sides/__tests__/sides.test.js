@@ -28,6 +28,10 @@ test('a short name keeps what tells two names apart, and whole emoji', () => {
 	expect(shortName('Northside Volleyball U14 Blue', 'Northside Volleyball U14 Red', 10)).toBe(
 		'…U14 Blue',
 	);
+	expect(shortName('Northside Volleyball U14 Girls', 'Northside Volleyball U16 Girls', 9)).toBe(
+		'…U14 Gir…',
+	);
+	expect(shortName('NorthsideVolleyballA', 'NorthsideVolleyballB', 6)).toBe('…allA');
 	expect(shortName('Falcons Volleyball', 'Tigers Volleyball', 8)).toBe('Falcons…');
 	expect(shortName(FAMILY.repeat(5), 'Red', 3)).toBe(`${FAMILY.repeat(2)}…`);
 });
