@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-export const midnightBefore = (now) => dayjs(now).startOf('day').valueOf();
+const midnightBefore = (now) => dayjs(now).startOf('day').valueOf();
 
 /** Whether a match ended before the latest local midnight. One in progress never has. */
 export const isFromBeforeToday = ({ endedAt }, now) =>

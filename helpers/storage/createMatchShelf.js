@@ -6,7 +6,7 @@ export const MOST_KEYS_A_READ = 200;
 
 const MATCH_KEY = /^match:([1-9]\d*)$/;
 
-export const keyOfMatch = (id) => `match:${id}`;
+const keyOfMatch = (id) => `match:${id}`;
 
 export function* pagesOf(ids) {
 	for (let start = 0; start < ids.length; start += MOST_KEYS_A_READ) {

@@ -1,4 +1,4 @@
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 // iOS keeps shorter values in one shared manifest, and deletes the file of a value that shrinks
 // into it before that manifest is saved. Longer values each get a file, replaced atomically.
