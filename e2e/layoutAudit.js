@@ -55,7 +55,8 @@ function findLayoutFaults() {
 				['Y', 'top', 'bottom'],
 			]) {
 				const overflow = style[`overflow${axis}`];
-				if (overflow === 'visible') continue;
+				// Text that spills out of its button is as good as cut.
+				if (overflow === 'visible' && box.tagName !== 'BUTTON') continue;
 				scrolls[axis] ||= overflow === 'auto';
 				if (!scrolls[axis] && (seen[from] < edge[from] - 1 || seen[to] > edge[to] + 1)) return null;
 				seen[from] = Math.max(seen[from], edge[from]);

@@ -76,6 +76,6 @@ const useStyles = themedStyles((palette) => ({
 	title: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 4 },
 	word: { color: palette.accentInk, fontSize: 18, fontWeight: '700' },
 	captions: { flexDirection: 'row', justifyContent: 'center', paddingHorizontal: 3 },
-	caption: { color: palette.accentInk, fontSize: 12, fontWeight: '500' },
+	caption: { flexShrink: 0, color: palette.accentInk, fontSize: 12, fontWeight: '500' },
 	name: { flexShrink: 1 },
 }));
