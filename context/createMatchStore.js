@@ -1,6 +1,14 @@
 import { createStore } from 'zustand';
 import { describeBoard } from '../helpers/board';
-import { isInPlay, MAX_EVENTS, replayed, undone, withEvent, withPick } from '../helpers/scoring';
+import {
+	ifInPlay,
+	isInPlay,
+	MAX_EVENTS,
+	replayed,
+	undone,
+	withEvent,
+	withPick,
+} from '../helpers/scoring';
 import { withSide } from '../helpers/sides/sides';
 
 const NOT_SAVED = 'Not saved, so the score has not changed';
@@ -18,7 +26,7 @@ export function createMatchStore({ matchInPlay, archive, attempt, plus, stats })
 			if (match === before) return false;
 			await archive.save(match, before);
 			set(shown(match));
-			if (before && isInPlay(before.score) && !isInPlay(match.score)) stats.record('match_ended');
+			if (ifInPlay(before) && !isInPlay(match.score)) stats.record('match_ended');
 			return true;
 		}
 
@@ -35,8 +43,8 @@ export function createMatchStore({ matchInPlay, archive, attempt, plus, stats })
 
 		// The id is what the user agreed to give up, so a double tap cannot abandon a second match.
 		async function clearBoard(agreedId) {
-			const { live } = get();
-			if (!live || !isInPlay(live.score)) return true;
+			const live = ifInPlay(get().live);
+			if (!live) return true;
 			if (live.id !== agreedId) return false;
 			return commit(withEvent(live, { type: 'giveUp', at: Date.now() }), live);
 		}

@@ -1,14 +1,13 @@
 import dayjs from 'dayjs';
 import { useRef, useState } from 'react';
-import { isInPlay } from '../helpers/scoring';
+import { ifInPlay } from '../helpers/scoring';
 import { readName } from '../helpers/sides/names';
 import { DEFAULT_SIDES, withSide } from '../helpers/sides/sides';
 import { draftOf, readDraft, settleField, stepField } from '../helpers/sports/ruleDraft';
 import { useSession } from './useSession';
 
 function todaysLastSides({ match, history }) {
-	const { live } = match.getState();
-	const latest = [...(live && isInPlay(live.score) ? [live] : []), ...history.getState().today];
+	const latest = [ifInPlay(match.getState().live), ...history.getState().today].filter(Boolean);
 	const { sideA, sideB } =
 		latest.find(({ startedAt }) => dayjs(startedAt).isSame(dayjs(), 'day')) ?? DEFAULT_SIDES;
 	return { sideA, sideB };

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { isInPlay } from '../helpers/scoring';
+import { ifInPlay } from '../helpers/scoring';
 import { useBusy } from './useBusy';
 import { useSession } from './useSession';
 
@@ -24,8 +24,8 @@ export function useTakeBoard(take) {
 
 	return {
 		begin() {
-			const { live } = match.getState();
-			if (live && isInPlay(live.score)) setInTheWay(live);
+			const live = ifInPlay(match.getState().live);
+			if (live) setInTheWay(live);
 			else proceed(null);
 		},
 		question: inTheWay && {

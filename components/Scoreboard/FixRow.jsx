@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { shortName } from '../../helpers/sides/names';
-import { drawnOrder, rivalOf, sideOf } from '../../helpers/sides/sides';
+import { shortNameOf } from '../../helpers/sides/names';
+import { drawnOrder, sideOf } from '../../helpers/sides/sides';
 import { BOARD_TEXT_SCALE, TARGET } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
 import AppText from '../Shared/AppText';
@@ -13,12 +13,12 @@ export function FixHeading({ match }) {
 	return (
 		<View style={[styles.row, styles.heading]}>
 			{drawnOrder(match.swapped).map((side) => {
-				const { name, color } = sideOf(match, side);
+				const { color } = sideOf(match, side);
 				return (
 					<View key={side} style={[styles.column, styles.side]}>
 						<ColorDot color={color} size={14} />
 						<AppText kind="soft" maxFontSizeMultiplier={BOARD_TEXT_SCALE} style={styles.name}>
-							{shortName(name, sideOf(match, rivalOf(side)).name, 14)}
+							{shortNameOf(match, side, 14)}
 						</AppText>
 					</View>
 				);

@@ -28,6 +28,7 @@ export default function Halves({ layout, onRename }) {
 	const swapped = useMatch((state) => state.live.swapped);
 	const nameA = useMatch((state) => state.live.sideA.name);
 	const nameB = useMatch((state) => state.live.sideB.name);
+	const nameSize = nameSizeFor([nameA, nameB], layout);
 	// Both halves make room for the taller name, so that the two scores stay level.
 	const [heights, setHeights] = useState({ A: 0, B: 0 });
 	const noteHeight = useCallback(
@@ -42,7 +43,7 @@ export default function Halves({ layout, onRename }) {
 					<Half
 						side={side}
 						layout={layout}
-						nameSize={nameSizeFor([nameA, nameB], layout)}
+						nameSize={nameSize}
 						nameHeight={Math.max(TARGET, heights.A + 8, heights.B + 8)}
 						onNameHeight={noteHeight}
 						onRename={onRename}

@@ -15,6 +15,7 @@ import { useMatch } from '../../hooks/useSession';
 import { cardOf, SHEET_RADIUS } from '../../theme/metrics';
 import { themedStyles, usePalette } from '../../theme/palette';
 import Icon from '../Shared/Icon';
+import { lockedLabel } from '../Shared/lockedLabel';
 import ShareDialog from '../Shared/ShareDialog';
 import Touchable from '../Shared/Touchable';
 import BoardText from './BoardText';
@@ -24,7 +25,7 @@ function Action({ word, isLocked, ...props }) {
 	const styles = useStyles();
 	const palette = usePalette();
 	return (
-		<Touchable label={isLocked ? `${word}, needs Plus` : word} style={styles.action} {...props}>
+		<Touchable label={lockedLabel(word, isLocked)} style={styles.action} {...props}>
 			{isLocked && <Icon name="lock-outline" size={16} color={palette.text} />}
 			<BoardText style={styles.actionWord}>{word}</BoardText>
 		</Touchable>

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { shortName } from '../../helpers/sides/names';
-import { drawnOrder, rivalOf, sideOf } from '../../helpers/sides/sides';
+import { shortNameOf } from '../../helpers/sides/names';
+import { drawnOrder, sideOf } from '../../helpers/sides/sides';
 import { useMatch } from '../../hooks/useSession';
 import { cardOf } from '../../theme/metrics';
 import { themedStyles } from '../../theme/palette';
@@ -37,7 +37,7 @@ export default function ServePicker({ layout }) {
 						style={[styles.choice, isChosen && styles.chosen]}
 					>
 						<BoardText numberOfLines={2} style={[styles.name, isChosen && styles.chosenName]}>
-							{shortName(name, sideOf(live, rivalOf(side)).name, letters)}
+							{shortNameOf(live, side, letters)}
 						</BoardText>
 					</Touchable>
 				);

@@ -22,7 +22,7 @@ function SetChip({ set, number, swapped }) {
 	);
 }
 
-/** Finished sets, read left to right as the halves are.  */
+/** Finished sets, read left to right as the halves are. */
 export default function SetStrip() {
 	const styles = useStyles();
 	const scroller = useRef(null);

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { undoTargetOf } from '../../helpers/board';
-import { shortName } from '../../helpers/sides/names';
-import { rivalOf, sideOf } from '../../helpers/sides/sides';
+import { shortNameOf } from '../../helpers/sides/names';
+import { sideOf } from '../../helpers/sides/sides';
 import { useScoringTaps } from '../../hooks/useScoringTaps';
 import { useMatch } from '../../hooks/useSession';
 import { useTapHandlers } from '../../hooks/useTapHandlers';
@@ -21,7 +21,7 @@ function captionsOf(live, layout) {
 	const { name } = sideOf(live, side);
 	const letters =
 		Math.floor((layout.undoWidth - 6) / (LETTER_WIDTH * layout.textScale)) - words.length - 1;
-	const short = shortName(name, sideOf(live, rivalOf(side)).name, Math.max(letters, 4));
+	const short = shortNameOf(live, side, Math.max(letters, 4));
 	return { spoken: `Undo ${name} ${words}`, name: short, words: ` ${words}` };
 }
 

@@ -1,6 +1,7 @@
 import { Button } from 'react-native-paper';
 import { BOARD_TEXT_SCALE, RADIUS, TARGET } from '../../theme/metrics';
 import { themedStyles, usePalette } from '../../theme/palette';
+import { lockedLabel } from './lockedLabel';
 
 const MODES = { main: 'contained', plain: 'outlined', danger: 'outlined', link: 'text' };
 
@@ -12,7 +13,7 @@ export default function AppButton({ kind = 'plain', label, isLocked, icon, style
 			mode={MODES[kind]}
 			textColor={{ plain: palette.text, danger: palette.danger }[kind]}
 			icon={isLocked ? 'lock-outline' : icon}
-			accessibilityLabel={isLocked ? `${label}, needs Plus` : label}
+			accessibilityLabel={lockedLabel(label, isLocked)}
 			// Paper keeps a label on one line, so it cannot grow as far as other text.
 			maxFontSizeMultiplier={BOARD_TEXT_SCALE}
 			style={[styles.button, MODES[kind] === 'outlined' && styles.outlined, style]}

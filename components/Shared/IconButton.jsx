@@ -1,14 +1,11 @@
 import { StyleSheet } from 'react-native';
 import Icon from './Icon';
+import { lockedLabel } from './lockedLabel';
 import Touchable from './Touchable';
 
 export default function IconButton({ icon, label, color, isLocked, style, ...props }) {
 	return (
-		<Touchable
-			label={isLocked ? `${label}, needs Plus` : label}
-			style={[styles.button, style]}
-			{...props}
-		>
+		<Touchable label={lockedLabel(label, isLocked)} style={[styles.button, style]} {...props}>
 			{isLocked && <Icon name="lock-outline" size={14} color={color} />}
 			<Icon name={icon} color={color} />
 		</Touchable>

@@ -1,12 +1,12 @@
 import { pairWords } from '../results/resultWords.js';
 import { setJustWon } from '../scoring/index.js';
-import { hasSets } from '../sports/catalog.js';
+
 import { calledPoints } from './tennisCalls.js';
 
 const EVENT_WORDS = { quarter: 'Next quarter', end: 'End', giveUp: 'Giving up', fix: 'Score fix' };
 
-function pointWords({ sport, rules, swapped }, score) {
-	if (!hasSets(sport) && rules.pointButtons.length > 1) return `+${score.event.value}`;
+function pointWords({ rules, swapped }, score) {
+	if (rules.pointButtons.length > 1) return `+${score.event.value}`;
 	const set = setJustWon(score);
 	if (set) return pairWords(set.tiebreak ?? set, { swapped });
 	if (rules.tennisStyle && score.a + score.b === 0) return 'game';

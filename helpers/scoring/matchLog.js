@@ -1,4 +1,5 @@
 import { applyEvent, replay } from './engine.js';
+import { isInPlay } from './score.js';
 import { pickServer } from './serve.js';
 
 /** A match's events and picks, and the score they give. A refused change returns the same match. */
@@ -34,3 +35,6 @@ export function undone(match) {
 		picks.filter(({ seq }) => seq < events.length),
 	);
 }
+
+/** The match if there is one and it is in progress, and otherwise null. */
+export const ifInPlay = (match) => (match && isInPlay(match.score) ? match : null);

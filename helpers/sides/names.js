@@ -1,4 +1,5 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { rivalOf, sideOf } from './sides.js';
 
 const LONGEST_NAME = 30;
 // Room for 30 of the longest emoji, and a stop for text that piles up accents without end.
@@ -47,3 +48,6 @@ export function shortName(name, rival, room) {
 				.join('')
 				.trim()}…`;
 }
+
+export const shortNameOf = (match, side, room) =>
+	shortName(sideOf(match, side).name, sideOf(match, rivalOf(side)).name, room);

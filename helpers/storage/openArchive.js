@@ -1,5 +1,5 @@
 import { isFromBeforeToday } from '../plus/retention.js';
-import { isInPlay, summarize, withEvent } from '../scoring/index.js';
+import { ifInPlay, isInPlay, summarize, withEvent } from '../scoring/index.js';
 import { createMatchShelf, MOST_KEYS_A_READ } from './createMatchShelf.js';
 import { openRecord } from './openRecord.js';
 import { isMatchIndex } from './shapes.js';
@@ -51,8 +51,7 @@ export async function openArchive(backend) {
 
 		async readMatchInPlay() {
 			const { currentId } = index.value;
-			const match = currentId === null ? null : await readMatch(currentId);
-			return match && isInPlay(match.score) ? match : null;
+			return currentId === null ? null : ifInPlay(await readMatch(currentId));
 		},
 
 		/** Matches that are in progress or ended today. Older ones leave the index at its next write. */

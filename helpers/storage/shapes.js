@@ -8,7 +8,7 @@ const isText = (value) => typeof value === 'string';
 const isBoolean = (value) => typeof value === 'boolean';
 const isCount = (value) => Number.isSafeInteger(value) && value >= 0;
 const isTime = (value) => isText(value) && !Number.isNaN(Date.parse(value));
-const isName = (value) => isText(value) && value.length > 0 && !readName(value).error;
+const isName = (value) => isText(value) && !readName(value).error;
 const isColor = (value) => Boolean(sideColorOf(value));
 const isObject = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
 
